@@ -1,0 +1,6 @@
+import type { ClockAdapter } from '@/platform/adapters';
+
+export const clock: ClockAdapter = {
+  getWallTime: () => Date.now(),
+  getMonotonicTime: () => performance.now(),
+};

@@ -1,0 +1,13 @@
+import type { StorageAdapter } from './adapters';
+
+export const LANGUAGE_KEY = 'language';
+export const DRAW_COMMITMENTS_KEY_PREFIX = 'drawCommitments:';
+
+/** Removes every key except the language and the draw commitments, which hold only ids and hashes. */
+export async function eraseAccountStorage(storage: StorageAdapter): Promise<void> {
+  const keys = await storage.getAllKeys();
+  const accountKeys = keys.filter(
+    (key) => key !== LANGUAGE_KEY && !key.startsWith(DRAW_COMMITMENTS_KEY_PREFIX),
+  );
+  await Promise.all(accountKeys.map((key) => storage.removeItem(key)));
+}
