@@ -1,0 +1,4 @@
+//! The profile, sessions, data export and account deletion.
+
+pub mod queries;
+pub mod routes;

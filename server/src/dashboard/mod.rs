@@ -1,0 +1,3 @@
+//! The figures of the Home screen.
+
+pub mod routes;

@@ -1,0 +1,20 @@
+//! Pure rules and value types. Nothing here performs I/O or reads a clock.
+
+pub mod allocation;
+pub mod draw;
+mod enums;
+mod money;
+pub mod notification;
+pub mod one_time_code;
+mod phone;
+mod receipt_number;
+pub mod schedule;
+pub mod text;
+mod timestamp;
+
+pub use enums::*;
+pub use money::Santim;
+pub use phone::{PhoneError, PhoneNumber};
+pub use receipt_number::ReceiptNumber;
+pub use schedule::{Cycle, DrawTime, Timezone};
+pub use timestamp::Timestamp;

@@ -1,0 +1,83 @@
+//! Normalization and length limits of the text that members type.
+
+use std::ops::RangeInclusive;
+
+use serde::Serialize;
+use unicode_normalization::UnicodeNormalization;
+use utoipa::ToSchema;
+
+#[derive(Debug, PartialEq, thiserror::Error, Serialize, ToSchema)]
+#[serde(tag = "code")]
+pub enum TextError {
+    #[error("{field} must have at least {minimum_length} characters")]
+    #[serde(rename = "text_too_short", rename_all = "camelCase")]
+    TooShort {
+        field: &'static str,
+        minimum_length: usize,
+    },
+    #[error("{field} must have at most {maximum_length} characters")]
+    #[serde(rename = "text_too_long", rename_all = "camelCase")]
+    TooLong {
+        field: &'static str,
+        maximum_length: usize,
+    },
+}
+
+/// Normalizes one line of text and checks its length in characters. `field` is the JSON name.
+pub fn parse_line(
+    field: &'static str,
+    input: &str,
+    length_range: RangeInclusive<usize>,
+) -> Result<String, TextError> {
+    check_length(field, normalize_line(input), length_range)
+}
+
+/// Like [`parse_line`], but keeps line breaks.
+pub fn parse_paragraphs(
+    field: &'static str,
+    input: &str,
+    length_range: RangeInclusive<usize>,
+) -> Result<String, TextError> {
+    let lines: Vec<String> = input.lines().map(normalize_line).collect();
+    check_length(field, lines.join("\n").trim().to_owned(), length_range)
+}
+
+/// Composes characters (NFC), drops invisible ones and collapses whitespace.
+pub fn normalize_line(input: &str) -> String {
+    let visible: String = input
+        .nfc()
+        .filter(|character| !is_invisible_character(*character))
+        .collect();
+    visible.split_whitespace().collect::<Vec<_>>().join(" ")
+}
+
+/// Control characters, zero-width spaces and the direction marks that come with pasted text.
+pub(super) fn is_invisible_character(character: char) -> bool {
+    (character.is_control() && !character.is_whitespace())
+        || matches!(
+            character,
+            '\u{200B}' | '\u{200E}' | '\u{200F}' | '\u{202A}'..='\u{202E}' | '\u{2060}'..='\u{2069}' | '\u{FEFF}'
+        )
+}
+
+fn check_length(
+    field: &'static str,
+    text: String,
+    length_range: RangeInclusive<usize>,
+) -> Result<String, TextError> {
+    let (minimum_length, maximum_length) = length_range.into_inner();
+    let length = text.chars().count();
+    if length < minimum_length {
+        return Err(TextError::TooShort {
+            field,
+            minimum_length,
+        });
+    }
+    if length > maximum_length {
+        return Err(TextError::TooLong {
+            field,
+            maximum_length,
+        });
+    }
+    Ok(text)
+}

@@ -1,0 +1,3 @@
+//! What members owe.
+
+pub mod routes;

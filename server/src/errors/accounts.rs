@@ -1,0 +1,18 @@
+use actix_web::http::StatusCode;
+use serde::Serialize;
+use utoipa::ToSchema;
+
+#[derive(Debug, thiserror::Error, Serialize, ToSchema)]
+#[serde(tag = "code", rename_all = "snake_case")]
+pub enum AccountError {
+    #[error("the account has a pending deletion request")]
+    DeletionPending,
+}
+
+impl AccountError {
+    pub(super) fn get_status_code(&self) -> StatusCode {
+        match self {
+            Self::DeletionPending => StatusCode::CONFLICT,
+        }
+    }
+}

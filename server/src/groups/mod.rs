@@ -1,0 +1,3 @@
+//! Groups, from draft through review to their start.
+
+pub mod routes;

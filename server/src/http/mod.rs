@@ -1,0 +1,12 @@
+//! What all routes share.
+
+mod authentication;
+pub mod openapi;
+mod pagination;
+mod problem;
+pub mod routes;
+
+pub use authentication::{CurrentUser, Reviewer};
+pub use pagination::{Page, PageQuery};
+
+pub type State = actix_web::web::Data<crate::state::AppState>;

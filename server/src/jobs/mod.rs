@@ -1,0 +1,38 @@
+//! Timed work. Each job is an idempotent function of the clock and of deadlines in the database.
+
+use futures_util::future::BoxFuture;
+
+use crate::auth;
+use crate::errors::Result;
+use crate::state::AppState;
+
+pub struct Job {
+    pub name: &'static str,
+    /// A cron expression with seconds.
+    pub schedule: &'static str,
+    pub run: fn(&AppState) -> BoxFuture<'_, Result<()>>,
+}
+
+const EVERY_MINUTE: &str = "0 * * * * *";
+const EVERY_HOUR: &str = "0 0 * * * *";
+
+/// In an order in which no job leaves work for an earlier one.
+pub const JOBS: &[Job] = &[
+    Job {
+        name: "delete_lapsed_credentials",
+        schedule: EVERY_HOUR,
+        run: |state| Box::pin(auth::sessions::delete_lapsed_credentials(state)),
+    },
+    Job {
+        name: "limit_wal_size",
+        schedule: EVERY_MINUTE,
+        run: |state| Box::pin(async { Ok(state.database.limit_wal_size().await?) }),
+    },
+];
+
+pub async fn run_all_jobs(state: &AppState) -> Result<()> {
+    for job in JOBS {
+        (job.run)(state).await?;
+    }
+    Ok(())
+}

@@ -1,0 +1,3 @@
+//! A member's history of payments and payouts.
+
+pub mod routes;

@@ -1,0 +1,3 @@
+//! Joining and leaving groups, and admitting members.
+
+pub mod routes;

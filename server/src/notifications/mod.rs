@@ -1,0 +1,4 @@
+//! The inbox, push delivery and reminders.
+
+pub mod queries;
+pub mod routes;

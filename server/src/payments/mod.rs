@@ -1,0 +1,3 @@
+//! Payments, from preview to confirmation.
+
+pub mod routes;

@@ -1,0 +1,3 @@
+//! Payouts and refunds, and their review.
+
+pub mod routes;

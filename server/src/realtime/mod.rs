@@ -1,0 +1,3 @@
+//! Live events over WebSocket.
+
+pub mod routes;

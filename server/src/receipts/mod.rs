@@ -1,0 +1,4 @@
+//! Receipts and statements.
+
+pub mod queries;
+pub mod routes;

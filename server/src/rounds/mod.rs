@@ -1,0 +1,3 @@
+//! Rounds and their draws.
+
+pub mod routes;
