@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: APPLICATION_ID },
   android: { package: APPLICATION_ID },
-  extra: { apiBaseUrl: process.env.ZUR_API_URL },
+  extra: { apiBaseUrl: process.env.EXPO_PUBLIC_API_URL },
 };
 
 export default config;

@@ -3,25 +3,31 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const ES_MODULE_PACKAGES = ['immer', 'react-redux', '@reduxjs'];
 
-function createProject(platform, testMatch) {
+function createProject(platform, overrides) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
-    testMatch,
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
       ...otherPatterns,
     ],
     setupFiles: ['<rootDir>/test/setup/hermesIntl.ts'],
+    ...overrides,
   };
 }
 
 module.exports = {
   projects: [
-    createProject('android', ['<rootDir>/**/*.test.ts?(x)']),
-    createProject('ios', ['<rootDir>/src/**/*.test.ts?(x)']),
+    createProject('android', { testMatch: ['<rootDir>/(src|dev)/**/*.test.ts?(x)'] }),
+    createProject('ios', { testMatch: ['<rootDir>/src/**/*.test.ts?(x)'] }),
+    createProject('android', {
+      displayName: 'acceptance',
+      testMatch: ['<rootDir>/test/acceptance/**/*.test.ts?(x)'],
+      globalSetup: '<rootDir>/test/setup/buildDevServer.ts',
+      setupFilesAfterEnv: ['<rootDir>/test/setup/acceptance.ts'],
+    }),
   ],
 };

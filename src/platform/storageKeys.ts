@@ -1,5 +1,11 @@
 import type { StorageAdapter } from './adapters';
 
+/** The only key in secure storage. */
+export const REFRESH_TOKEN_KEY = 'refreshToken';
+
+export const USER_ID_KEY = 'userId';
+export const LOCK_ENABLED_KEY = 'isLockEnabled';
+export const QUERY_CACHE_KEY_PREFIX = 'queryCache:';
 export const LANGUAGE_KEY = 'language';
 export const DRAW_COMMITMENTS_KEY_PREFIX = 'drawCommitments:';
 

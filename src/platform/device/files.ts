@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { FilesAdapter } from '@/platform/adapters';
 
@@ -21,7 +22,10 @@ export const files: FilesAdapter = {
   async saveFile({ uri, name, mimeType }) {
     try {
       const directory = await Directory.pickDirectoryAsync();
-      directory.createFile(name, mimeType).write(await new File(uri).bytes());
+      // Android's content URIs need createFile, which on iOS throws if the name exists.
+      const destination =
+        Platform.OS === 'ios' ? new File(directory, name) : directory.createFile(name, mimeType);
+      destination.write(await new File(uri).bytes());
       return true;
     } catch (error) {
       if (hasErrorCode(error, PICKER_CANCELLED_CODES)) {

@@ -1,0 +1,102 @@
+import { jwtDecode } from 'jwt-decode';
+
+import type { KeyValueStorage } from '@/platform/adapters';
+import { REFRESH_TOKEN_KEY } from '@/platform/storageKeys';
+import { getServerTime } from '@/utils/serverClock';
+
+import { ApiError, isApiError } from './ApiError';
+
+const EXPIRY_MARGIN_MS = 30_000;
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface TokenManager {
+  /** Reads the stored refresh token. Returns whether there is one. */
+  restoreTokens(): Promise<boolean>;
+  setTokens(tokens: Tokens): Promise<void>;
+  clearTokens(): Promise<void>;
+  /** Returns an access token, after a refresh if the current one is about to expire. */
+  getAccessToken(): Promise<string>;
+  /** Returns a successor of a token that the server refused. Concurrent calls share one refresh. */
+  replaceAccessToken(refusedToken: string): Promise<string>;
+}
+
+interface TokenManagerOptions {
+  secureStorage: KeyValueStorage;
+  requestTokens(refreshToken: string): Promise<Tokens>;
+  /** Called when the server refuses the refresh token. A network failure never calls it. */
+  onSessionExpired(): void;
+}
+
+/** One object per sign-in, so that a refresh that outlives its session cannot affect the next. */
+interface Session {
+  accessToken?: string;
+  refreshToken: string;
+  pendingRefresh?: Promise<string>;
+}
+
+function isFresh(accessToken: string): boolean {
+  const { exp = 0 } = jwtDecode(accessToken);
+  return exp * 1000 - getServerTime() > EXPIRY_MARGIN_MS;
+}
+
+export function createTokenManager(options: TokenManagerOptions): TokenManager {
+  const { secureStorage, requestTokens, onSessionExpired } = options;
+  let currentSession: Session | null = null;
+
+  function requireSession(): Session {
+    if (!currentSession) {
+      throw new ApiError('unauthenticated', 401);
+    }
+    return currentSession;
+  }
+
+  async function rotateTokens(session: Session): Promise<string> {
+    try {
+      const { accessToken, refreshToken } = await requestTokens(session.refreshToken);
+      // Stored before use: once a successor is used, presenting the old token revokes the session.
+      if (session === currentSession) {
+        await secureStorage.setItem(REFRESH_TOKEN_KEY, refreshToken);
+      }
+      Object.assign(session, { accessToken, refreshToken });
+      return accessToken;
+    } catch (error) {
+      if (isApiError(error) && error.status === 401 && session === currentSession) {
+        onSessionExpired();
+      }
+      throw error;
+    } finally {
+      session.pendingRefresh = undefined;
+    }
+  }
+
+  async function resolveAccessToken(isUsable: (accessToken: string) => boolean): Promise<string> {
+    const session = requireSession();
+    if (session.accessToken && isUsable(session.accessToken)) {
+      return session.accessToken;
+    }
+    session.pendingRefresh ??= rotateTokens(session);
+    return session.pendingRefresh;
+  }
+
+  return {
+    async restoreTokens() {
+      const refreshToken = await secureStorage.getItem(REFRESH_TOKEN_KEY);
+      currentSession = refreshToken ? { refreshToken } : null;
+      return currentSession !== null;
+    },
+    async setTokens({ accessToken, refreshToken }) {
+      currentSession = { accessToken, refreshToken };
+      await secureStorage.setItem(REFRESH_TOKEN_KEY, refreshToken);
+    },
+    async clearTokens() {
+      currentSession = null;
+      await secureStorage.removeItem(REFRESH_TOKEN_KEY);
+    },
+    getAccessToken: () => resolveAccessToken(isFresh),
+    replaceAccessToken: (refusedToken) => resolveAccessToken((token) => token !== refusedToken),
+  };
+}

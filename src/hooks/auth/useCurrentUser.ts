@@ -1,0 +1,18 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { getProfile } from '@/api/generated/sdk.gen';
+import type { User } from '@/api/generated/types.gen';
+import { queryKeys } from '@/api/queryKeys';
+import { useApiClient } from '@/hooks/useApiClient';
+
+/** Many components read the user, and each would otherwise refetch it when it mounts. */
+const STALE_TIME_MS = 60_000;
+
+export function useCurrentUser(): UseQueryResult<User> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: queryKeys.currentUser,
+    queryFn: async ({ signal }) => (await getProfile({ client, signal })).data,
+    staleTime: STALE_TIME_MS,
+  });
+}

@@ -1,0 +1,29 @@
+const TICK_INTERVAL_MS = 250;
+
+let offsetMs = 0;
+let tickTimer: ReturnType<typeof setInterval> | undefined;
+const listeners = new Set<() => void>();
+
+/** Records how far the phone's clock is from `serverTime`, taken from a response just received. */
+export function recordServerTime(serverTime: string): void {
+  offsetMs = Date.parse(serverTime) - Date.now();
+}
+
+/** Returns the server's current time in milliseconds since the epoch. */
+export function getServerTime(): number {
+  return Date.now() + offsetMs;
+}
+
+/** Calls `listener` several times a second, from one shared timer. Returns the unsubscriber. */
+export function subscribeToClock(listener: () => void): () => void {
+  listeners.add(listener);
+  tickTimer ??= setInterval(() => listeners.forEach((notify) => notify()), TICK_INTERVAL_MS);
+
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) {
+      clearInterval(tickTimer);
+      tickTimer = undefined;
+    }
+  };
+}

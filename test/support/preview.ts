@@ -1,0 +1,54 @@
+import { test as baseTest } from '@playwright/test';
+
+import { REFRESH_TOKEN_KEY, USER_ID_KEY } from '@/platform/storageKeys';
+
+import { DevServer } from './DevServer';
+import { createSession } from './members';
+
+interface PreviewFixtures {
+  /** Set with `test.use({ hasDemoData: true })`. */
+  hasDemoData: boolean;
+  /** A server for this test alone. */
+  server: DevServer;
+  /** Opens the browser preview at `path`, signed in as `member` if one is given. */
+  openApp(options?: { member?: { phone: string }; path?: string }): Promise<void>;
+}
+
+export { expect } from '@playwright/test';
+
+export const test = baseTest.extend<PreviewFixtures>({
+  hasDemoData: [false, { option: true }],
+
+  async server({ hasDemoData }, provide) {
+    const server = new DevServer({ hasDemoData });
+    await server.start();
+    await provide(server);
+    await server.dispose();
+  },
+
+  async openApp({ page, server }, provide) {
+    const pageErrors: Error[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+
+    await provide(async ({ member, path = '/' } = {}) => {
+      const items: Record<string, string> = { apiBaseUrl: server.baseUrl };
+      if (member) {
+        const { user, refreshToken } = await createSession(server, member.phone);
+        items[`storage:${USER_ID_KEY}`] = user.id;
+        items[`secure:${REFRESH_TOKEN_KEY}`] = refreshToken;
+      }
+      // An empty page with the preview's origin gives access to its storage before the app loads.
+      await page.route('**/blank', (route) =>
+        route.fulfill({ contentType: 'text/html', body: '' }),
+      );
+      await page.goto('/blank');
+      await page.evaluate((entries) => {
+        localStorage.clear();
+        Object.assign(localStorage, entries);
+      }, items);
+      await page.goto(path);
+    });
+
+    baseTest.expect(pageErrors).toEqual([]);
+  },
+});
