@@ -1,5 +1,7 @@
 //! The SQLite database: a read-only pool and a single writer.
 
+#[cfg(test)]
+mod tests;
 mod writer;
 
 use std::path::{Path, PathBuf};

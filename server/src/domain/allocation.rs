@@ -107,3 +107,6 @@ pub fn check_typed_amount<Due: AsRef<OpenDue>>(
     }
     Ok(())
 }
+
+#[cfg(test)]
+mod tests;

@@ -30,3 +30,56 @@ pub fn select_winner<'shares, Share>(
     })?;
     eligible_shares.get(winner_index)
 }
+
+#[cfg(test)]
+mod tests {
+    use serde::Deserialize;
+
+    use super::*;
+    use crate::domain::test_inputs::read_vectors;
+
+    #[derive(Deserialize)]
+    #[serde(rename_all = "camelCase")]
+    struct Vector {
+        seed: String,
+        round_id: Uuid,
+        eligible_share_indexes: Vec<u32>,
+        expected_seed_hash: String,
+        expected_winner_share_index: u32,
+    }
+
+    #[test]
+    fn seed_hashes_match_the_vectors() {
+        for vector in read_vectors::<Vector>("draw.json", "") {
+            assert_eq!(hash_seed(&vector.seed), vector.expected_seed_hash);
+        }
+    }
+
+    #[test]
+    fn winners_match_the_vectors() {
+        for vector in read_vectors::<Vector>("draw.json", "") {
+            let winner = select_winner(
+                &vector.seed,
+                vector.round_id,
+                &vector.eligible_share_indexes,
+            );
+
+            assert_eq!(winner, Some(&vector.expected_winner_share_index));
+        }
+    }
+
+    #[test]
+    fn draw_without_eligible_shares_has_no_winner() {
+        assert_eq!(select_winner::<u32>("seed", Uuid::nil(), &[]), None);
+    }
+
+    #[test]
+    fn seed_is_32_ascii_letters_and_digits() {
+        let seed = generate_seed(&mut rand::rng());
+
+        assert_eq!(
+            seed.matches(|c: char| c.is_ascii_alphanumeric()).count(),
+            32
+        );
+    }
+}

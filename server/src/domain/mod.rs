@@ -9,6 +9,8 @@ pub mod one_time_code;
 mod phone;
 mod receipt_number;
 pub mod schedule;
+#[cfg(test)]
+mod test_inputs;
 pub mod text;
 mod timestamp;
 

@@ -93,3 +93,38 @@ impl fmt::Display for Santim {
         }
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::domain::test_inputs::read_vectors;
+
+    #[derive(Deserialize)]
+    struct Vector {
+        input: Santim,
+        expected: String,
+    }
+
+    #[test]
+    fn formatted_amounts_match_the_vectors() {
+        for vector in read_vectors::<Vector>("inputs.json", "/formattedAmounts") {
+            assert_eq!(vector.input.to_string(), vector.expected);
+        }
+    }
+
+    #[test]
+    fn every_group_of_thousands_is_separated() {
+        assert_eq!(Santim::from_birr(100_000_000).to_string(), "100,000,000");
+    }
+
+    #[test]
+    fn negative_amount_below_one_birr_keeps_its_sign() {
+        assert_eq!(Santim(-5).to_string(), "-0.05");
+    }
+
+    #[test]
+    #[should_panic(expected = "overflow")]
+    fn overflow_panics() {
+        let _ = Santim(i64::MAX) + Santim(1);
+    }
+}

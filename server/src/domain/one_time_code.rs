@@ -173,3 +173,6 @@ fn count_seconds_until(deadline: Timestamp, now: Timestamp) -> u64 {
         .unsigned_abs()
         .div_ceil(1000)
 }
+
+#[cfg(test)]
+mod tests;

@@ -72,3 +72,40 @@ impl fmt::Debug for PhoneNumber {
         formatter.write_str("PhoneNumber(..)")
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use serde_json::{Value, json};
+
+    use super::*;
+    use crate::domain::test_inputs::read_vectors;
+
+    #[test]
+    fn typed_numbers_match_the_vectors() {
+        for vector in read_vectors::<Value>("inputs.json", "/phoneNumbers") {
+            let input = vector["input"].as_str().unwrap();
+
+            let outcome = match PhoneNumber::parse(input) {
+                Ok(phone) => json!({ "input": input, "expected": phone }),
+                Err(error) => json!({ "input": input, "expectedError": json!(error)["code"] }),
+            };
+
+            assert_eq!(outcome, vector);
+        }
+    }
+
+    #[test]
+    fn letters_are_refused() {
+        assert_eq!(
+            PhoneNumber::parse("09112345o7"),
+            Err(PhoneError::InvalidCharacter)
+        );
+    }
+
+    #[test]
+    fn debug_output_has_no_digits() {
+        let phone = PhoneNumber::parse("0911234567").unwrap();
+
+        assert_eq!(format!("{phone:?}"), "PhoneNumber(..)");
+    }
+}

@@ -55,3 +55,6 @@ impl Schedule {
         }
     }
 }
+
+#[cfg(test)]
+mod tests;

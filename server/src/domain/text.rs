@@ -81,3 +81,41 @@ fn check_length(
     }
     Ok(text)
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn line_drops_direction_marks_and_collapses_whitespace() {
+        assert_eq!(
+            normalize_line(" \u{202A}Bole\t\n Traders\u{202C} "),
+            "Bole Traders"
+        );
+    }
+
+    #[test]
+    fn length_counts_characters_not_bytes() {
+        assert_eq!(parse_line("name", "እቁብ", 3..=3), Ok("እቁብ".to_owned()));
+    }
+
+    #[test]
+    fn blank_line_is_too_short() {
+        let expected_error = TextError::TooShort {
+            field: "name",
+            minimum_length: 1,
+        };
+
+        assert_eq!(
+            parse_line("name", " \u{200B} ", 1..=60),
+            Err(expected_error)
+        );
+    }
+
+    #[test]
+    fn paragraphs_keep_line_breaks() {
+        let text = parse_paragraphs("description", "One \r\nTwo\n", 0..=500);
+
+        assert_eq!(text, Ok("One\nTwo".to_owned()));
+    }
+}

@@ -1,7 +1,7 @@
 use actix_web::App;
 use utoipa::OpenApi;
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
-use utoipa::openapi::{Content, Ref, ResponseBuilder};
+use utoipa::openapi::{Content, Ref, RefOr, ResponseBuilder};
 use utoipa_actix_web::AppExt;
 
 use super::problem::{PROBLEM_CONTENT_TYPE, Problem};
@@ -49,6 +49,14 @@ pub fn build_document() -> utoipa::openapi::OpenApi {
         ];
         for operation in operations.into_iter().flatten() {
             let responses = &mut operation.responses.responses;
+            for response in responses.values_mut() {
+                // OpenAPI 3.1 requires a description, and the operation's summary says the rest.
+                if let RefOr::T(response) = response
+                    && response.description.is_empty()
+                {
+                    response.description = "Success".to_owned();
+                }
+            }
             responses.insert("default".to_owned(), problem_response.clone().into());
         }
     }
