@@ -9,6 +9,7 @@ use crate::auth::{AccessTokenKeys, CodeHasher};
 use crate::database::Database;
 use crate::domain::Timestamp;
 use crate::gateways::Gateways;
+use crate::realtime::Hub;
 
 const DATABASE_FILE_NAME: &str = "zur.db";
 
@@ -31,6 +32,7 @@ pub struct AppState {
     pub gateways: Gateways,
     pub access_token_keys: AccessTokenKeys,
     pub code_hasher: CodeHasher,
+    pub hub: Hub,
 }
 
 impl AppState {
@@ -40,6 +42,7 @@ impl AppState {
             database: Database::open(&settings.data_directory.join(DATABASE_FILE_NAME)).await?,
             access_token_keys: AccessTokenKeys::new(&settings.token_secret)?,
             code_hasher: CodeHasher::new(&settings.code_secret),
+            hub: Hub::default(),
             gateways,
             settings,
         })

@@ -133,7 +133,8 @@ pub async fn authenticate_access_token(
     })
 }
 
-/// Deletes the session with its tokens. Returns false if `user_id` has no such session.
+/// Deletes the session with its tokens and closes its sockets. Returns false if `user_id` has no
+/// such session.
 pub async fn revoke_session(state: &AppState, user_id: Uuid, session_id: Uuid) -> Result<bool> {
     let is_revoked = state
         .database
@@ -141,6 +142,9 @@ pub async fn revoke_session(state: &AppState, user_id: Uuid, session_id: Uuid) -
             Ok(queries::delete_session(connection, user_id, session_id).await?)
         })
         .await?;
+    if is_revoked {
+        state.hub.close_session_sockets(session_id);
+    }
     Ok(is_revoked)
 }
 
