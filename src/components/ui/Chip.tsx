@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { createStyles, MIN_TARGET_SIZE, radius, spacing } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  isSelected?: boolean;
+  icon?: IconName;
+}
+
+export function Chip({ label, onPress, isSelected = false, icon }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'onBrand' : 'default';
+  return (
+    <Touchable aria-label={label} aria-selected={isSelected} onPress={() => onPress()} style={[styles.chip, isSelected && styles.selected]}>
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="label" color={color} numberOfLines={1} style={styles.label}>{label}</Text>
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls sideways to the edges of a screen body. */
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.row} contentContainerStyle={styles.rowContent}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors, tones }) => ({
+  chip: {
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: 260,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: tones.primary.solid, borderColor: tones.primary.solid },
+  label: { flexShrink: 1, fontSize: 14 },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+}));

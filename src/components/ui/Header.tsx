@@ -1,0 +1,57 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { brandColors, MIN_TARGET_SIZE, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { WovenBand } from './WovenBand';
+
+interface HeaderProps {
+  /** Without a title there is no title row, and `children` fill the header. */
+  title?: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Buttons with the `onBrand` variant. */
+  actions?: ReactNode;
+  /** Figures, `Statistics` or a `SegmentedControl` under the title row. */
+  children?: ReactNode;
+  /** Omits the gradient and the band, for a screen that is green throughout. */
+  isTransparent?: boolean;
+}
+
+export function Header({ title, subtitle, onBack, actions, children, isTransparent = false }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+
+  const content = (
+    <Stack style={styles.content}>
+      {title !== undefined && (
+        <Row style={styles.titleRow}>
+          {onBack && <IconButton icon="arrow-back" variant="onBrand" label={t('common.actions.back')} onPress={onBack} />}
+          <Stack gap="none" isFlexible>
+            <Text role="heading" variant={onBack ? 'heading' : 'title'} color="onBrand" numberOfLines={2} maxFontSizeMultiplier={1.3}>{title}</Text>
+            {subtitle ? <Text variant="caption" color="onBrandMuted" maxFontSizeMultiplier={1.3}>{subtitle}</Text> : null}
+          </Stack>
+          {actions}
+        </Row>
+      )}
+      {children}
+    </Stack>
+  );
+
+  if (isTransparent) return content;
+  return (
+    <View>
+      <LinearGradient colors={[brandColors.deepGreen, brandColors.green]}>{content}</LinearGradient>
+      <WovenBand />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  titleRow: { minHeight: MIN_TARGET_SIZE },
+});

@@ -1,0 +1,91 @@
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, Easing, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { createStyles, radius, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+const ENTRY_DURATION_MS = 240;
+const ENTRY_DISTANCE = 160;
+
+/**
+ * True while the lock covers the app. A sheet is a native modal above every view, so it hides
+ * itself meanwhile. State survives if it lives in the component that renders the `Sheet`.
+ */
+export const SheetSuppressionContext = createContext(false);
+
+export interface SheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  children?: ReactNode;
+  /** Stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function Sheet({ isVisible, ...contentProps }: SheetProps): ReactElement | null {
+  const isSuppressed = use(SheetSuppressionContext);
+  if (!isVisible || isSuppressed) return null;
+
+  // No native animation: iOS cannot present a modal while another is animating out.
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="none" onRequestClose={contentProps.onClose}>
+      <SheetContent {...contentProps} />
+    </Modal>
+  );
+}
+
+function SheetContent({ onClose, title, subtitle, children, footer }: Omit<SheetProps, 'isVisible'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [progress] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    const animation = Animated.timing(progress, { toValue: 1, duration: ENTRY_DURATION_MS, easing: Easing.out(Easing.cubic), useNativeDriver: true });
+    animation.start();
+    return () => animation.stop();
+  }, [progress]);
+
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [isMotionReduced ? 0 : ENTRY_DISTANCE, 0] });
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: progress }]}>
+        <Pressable aria-hidden accessible={false} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg, transform: [{ translateY }] }]}>
+        <Row gap="sm" align="flex-start" style={styles.header}>
+          <Stack gap="none" isFlexible style={styles.titles}>
+            <Text role="heading" variant="title" style={styles.title}>{title}</Text>
+            {subtitle ? <Text variant="caption" color="muted">{subtitle}</Text> : null}
+          </Stack>
+          <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.scroll} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { backgroundColor: colors.scrim },
+  sheet: { flexShrink: 1, backgroundColor: colors.page, borderTopLeftRadius: radius.pill, borderTopRightRadius: radius.pill },
+  header: { padding: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  titles: { paddingTop: spacing.sm },
+  title: { fontSize: 20, lineHeight: 28 },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+}));

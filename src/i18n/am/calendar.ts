@@ -1,0 +1,13 @@
+import type { calendar as english } from '../en/calendar';
+import type { Translation } from '../types';
+
+export const calendar: Translation<typeof english> = {
+  months: 'ጃንዋሪ ፌብሩዋሪ ማርች ኤፕሪል ሜይ ጁን ጁላይ ኦገስት ሴፕቴምበር ኦክቶበር ኖቬምበር ዲሴምበር',
+  shortMonths: 'ጃንዋ ፌብሩ ማርች ኤፕሪ ሜይ ጁን ጁላይ ኦገስ ሴፕቴ ኦክቶ ኖቬም ዲሴም',
+  shortWeekdays: 'እሑድ ሰኞ ማክሰኞ ረቡዕ ሐሙስ ዓርብ ቅዳሜ',
+  dateTime: '{{date}}፣ {{time}}',
+  today: 'ዛሬ',
+  tomorrow: 'ነገ',
+  yesterday: 'ትናንት',
+  daysAndHours: '{{days}}ቀን {{hours}}ሰ',
+};

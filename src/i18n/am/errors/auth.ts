@@ -1,0 +1,4 @@
+import type { authErrors as english } from '../../en/errors/auth';
+import type { Translation } from '../../types';
+
+export const authErrors: Translation<typeof english> = {};

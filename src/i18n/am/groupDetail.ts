@@ -1,0 +1,4 @@
+import type { groupDetail as english } from '../en/groupDetail';
+import type { Translation } from '../types';
+
+export const groupDetail: Translation<typeof english> = {};

@@ -1,0 +1,1 @@
+export const recordsErrors = {} as const;

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Header, Screen } from '@/components/ui';
+
+export function SettingsScreen(): ReactElement {
+  return <Screen header={<Header />}>{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+export * from './createStyles';
+export * from './themes';
+export * from './tokens';
+export * from './useAppFonts';
+export * from './useTheme';
