@@ -3,7 +3,7 @@ import type { ParseResult } from './parseResult';
 export const COUNTRY_PREFIX = '+251';
 
 export type PhoneErrorCode =
-  | 'phone_invalid_characters'
+  | 'phone_invalid'
   | 'phone_invalid_length'
   | 'phone_not_mobile'
   | 'phone_country_unsupported';
@@ -15,7 +15,7 @@ const SEPARATOR_OR_DIRECTION_MARK = /[\s().\-\u2010-\u2015\u200e\u200f\u202a-\u2
 /** Reads a typed Ethiopian mobile number as E.164: `+251911234567`. */
 export function parsePhone(input: string): ParseResult<string, PhoneErrorCode> {
   const text = input.replace(SEPARATOR_OR_DIRECTION_MARK, '').replace(/^00/, '+');
-  if (!/^\+?\d*$/.test(text)) return { isValid: false, code: 'phone_invalid_characters' };
+  if (!/^\+?\d*$/.test(text)) return { isValid: false, code: 'phone_invalid' };
   if (text.startsWith('+') && !text.startsWith(COUNTRY_PREFIX)) {
     return { isValid: false, code: 'phone_country_unsupported' };
   }

@@ -1,7 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useAdapters } from '@/platform/AdaptersContext';
 
 import { Button } from './Button';
 import { IconButton } from './IconButton';
@@ -20,6 +21,7 @@ interface CopyButtonProps {
 /** Confirms in the button itself, because a sheet would cover a toast. */
 export function CopyButton({ value, label, variant = 'plain', style }: CopyButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { clipboard } = useAdapters();
   const [isCopied, setIsCopied] = useState(false);
 
   useEffect(() => {
@@ -29,7 +31,7 @@ export function CopyButton({ value, label, variant = 'plain', style }: CopyButto
   }, [isCopied]);
 
   async function copyValue(): Promise<void> {
-    await setStringAsync(value);
+    await clipboard.copyText(value);
     setIsCopied(true);
     AccessibilityInfo.announceForAccessibility(t('common.copied'));
   }

@@ -1,4 +1,4 @@
-import type { auth as english } from '../en/auth';
-import type { Translation } from '../types';
+import type { auth as english } from '@/i18n/en/auth';
+import type { Translation } from '@/i18n/types';
 
 export const auth: Translation<typeof english> = {};

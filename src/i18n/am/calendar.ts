@@ -1,5 +1,5 @@
-import type { calendar as english } from '../en/calendar';
-import type { Translation } from '../types';
+import type { calendar as english } from '@/i18n/en/calendar';
+import type { Translation } from '@/i18n/types';
 
 export const calendar: Translation<typeof english> = {
   months: 'ጃንዋሪ ፌብሩዋሪ ማርች ኤፕሪል ሜይ ጁን ጁላይ ኦገስት ሴፕቴምበር ኦክቶበር ኖቬምበር ዲሴምበር',

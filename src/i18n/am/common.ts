@@ -1,5 +1,5 @@
-import type { common as english } from '../en/common';
-import type { Translation } from '../types';
+import type { common as english } from '@/i18n/en/common';
+import type { Translation } from '@/i18n/types';
 
 export const common: Translation<typeof english> = {
   appName: 'ዙር',

@@ -1,4 +1,4 @@
-import type { draw as english } from '../en/draw';
-import type { Translation } from '../types';
+import type { draw as english } from '@/i18n/en/draw';
+import type { Translation } from '@/i18n/types';
 
 export const draw: Translation<typeof english> = {};

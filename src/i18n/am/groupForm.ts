@@ -1,4 +1,4 @@
-import type { groupForm as english } from '../en/groupForm';
-import type { Translation } from '../types';
+import type { groupForm as english } from '@/i18n/en/groupForm';
+import type { Translation } from '@/i18n/types';
 
 export const groupForm: Translation<typeof english> = {};

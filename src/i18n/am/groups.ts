@@ -1,4 +1,4 @@
-import type { groups as english } from '../en/groups';
-import type { Translation } from '../types';
+import type { groups as english } from '@/i18n/en/groups';
+import type { Translation } from '@/i18n/types';
 
 export const groups: Translation<typeof english> = {};

@@ -1,4 +1,4 @@
-import type { receipts as english } from '../en/receipts';
-import type { Translation } from '../types';
+import type { receipts as english } from '@/i18n/en/receipts';
+import type { Translation } from '@/i18n/types';
 
 export const receipts: Translation<typeof english> = {};

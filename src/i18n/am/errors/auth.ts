@@ -1,4 +1,4 @@
-import type { authErrors as english } from '../../en/errors/auth';
-import type { Translation } from '../../types';
+import type { authErrors as english } from '@/i18n/en/errors/auth';
+import type { Translation } from '@/i18n/types';
 
 export const authErrors: Translation<typeof english> = {};

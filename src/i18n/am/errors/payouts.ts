@@ -1,4 +1,4 @@
-import type { payoutsErrors as english } from '../../en/errors/payouts';
-import type { Translation } from '../../types';
+import type { payoutsErrors as english } from '@/i18n/en/errors/payouts';
+import type { Translation } from '@/i18n/types';
 
 export const payoutsErrors: Translation<typeof english> = {};
