@@ -7,7 +7,9 @@ interface Resource {
 
 function flattenResource(resource: Resource, prefix = ''): [key: string, text: string][] {
   return Object.entries(resource).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flattenResource(value, `${prefix}${key}.`),
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flattenResource(value, `${prefix}${key}.`),
   );
 }
 

@@ -11,7 +11,9 @@ function translateParameter(name: string, value: unknown): string {
 }
 
 it('translates a code into the given language', () => {
-  expect(translateError(i18n.getFixedT('am'), { code: 'amount_too_large' })).toBe('መጠኑ በጣም ትልቅ ነው።');
+  expect(translateError(i18n.getFixedT('am'), { code: 'amount_too_large' })).toBe(
+    'መጠኑ በጣም ትልቅ ነው።',
+  );
 });
 
 it.each([new TypeError('x is undefined'), { code: 'added_later' }, { code: 'toString' }, null])(

@@ -1,4 +1,7 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +25,11 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const bottom = Math.max(insets.bottom, spacing.md);
 
   return (
-    <View role="tablist" onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height + bottom)} style={[styles.bar, { bottom }]}>
+    <View
+      role="tablist"
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height + bottom)}
+      style={[styles.bar, { bottom }]}
+    >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParamList;
         const label = t(`common.tabs.${name}`);
@@ -30,14 +37,37 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
         const color = isFocused ? 'accent' : 'muted';
 
         function selectTab(): void {
-          const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          const event = navigation.emit({
+            type: 'tabPress',
+            target: route.key,
+            canPreventDefault: true,
+          });
           if (!isFocused && !event.defaultPrevented) navigation.navigate(name, route.params);
         }
 
         return (
-          <Touchable key={route.key} role="tab" aria-label={label} aria-selected={isFocused} onPress={selectTab} style={styles.tab}>
-            <Icon name={TAB_ICONS[name][isFocused ? 'focused' : 'unfocused']} size={23} color={color} />
-            <Text variant="badge" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.15}>{label}</Text>
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={label}
+            aria-selected={isFocused}
+            onPress={selectTab}
+            style={styles.tab}
+          >
+            <Icon
+              name={TAB_ICONS[name][isFocused ? 'focused' : 'unfocused']}
+              size={23}
+              color={color}
+            />
+            <Text
+              variant="badge"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.15}
+            >
+              {label}
+            </Text>
           </Touchable>
         );
       })}

@@ -42,10 +42,17 @@ export function RootNavigator({ status }: RootNavigatorProps): ReactElement {
   useDeepLinks(isReady && status === 'signedIn');
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
-  const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.page },
+  };
 
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme} onReady={() => setIsReady(true)}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
       <StatusBar style="light" />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {status === 'signedOut' && (
@@ -58,23 +65,23 @@ export function RootNavigator({ status }: RootNavigatorProps): ReactElement {
         {status === 'signedIn' && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-<Stack.Screen name="GroupDetail" component={GroupDetailScreen} />
-<Stack.Screen name="GroupForm" component={GroupFormScreen} />
-<Stack.Screen name="Invite" component={InviteScreen} />
-<Stack.Screen name="ManageMembers" component={ManageMembersScreen} />
-<Stack.Screen name="JoinByCode" component={JoinByCodeScreen} />
-<Stack.Screen name="PaymentResult" component={PaymentResultScreen} />
-<Stack.Screen name="Receipt" component={ReceiptScreen} />
-<Stack.Screen name="Statement" component={StatementScreen} />
-<Stack.Screen name="Draw" component={DrawScreen} />
-<Stack.Screen name="Payout" component={PayoutScreen} />
-<Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
-<Stack.Screen name="Notifications" component={NotificationsScreen} />
-<Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
-<Stack.Screen name="ReviewAuditLog" component={ReviewAuditLogScreen} />
-<Stack.Screen name="Sessions" component={SessionsScreen} />
-<Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-<Stack.Screen name="HowItWorks" component={HowItWorksScreen} />
+            <Stack.Screen name="GroupDetail" component={GroupDetailScreen} />
+            <Stack.Screen name="GroupForm" component={GroupFormScreen} />
+            <Stack.Screen name="Invite" component={InviteScreen} />
+            <Stack.Screen name="ManageMembers" component={ManageMembersScreen} />
+            <Stack.Screen name="JoinByCode" component={JoinByCodeScreen} />
+            <Stack.Screen name="PaymentResult" component={PaymentResultScreen} />
+            <Stack.Screen name="Receipt" component={ReceiptScreen} />
+            <Stack.Screen name="Statement" component={StatementScreen} />
+            <Stack.Screen name="Draw" component={DrawScreen} />
+            <Stack.Screen name="Payout" component={PayoutScreen} />
+            <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
+            <Stack.Screen name="Notifications" component={NotificationsScreen} />
+            <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
+            <Stack.Screen name="ReviewAuditLog" component={ReviewAuditLogScreen} />
+            <Stack.Screen name="Sessions" component={SessionsScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+            <Stack.Screen name="HowItWorks" component={HowItWorksScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -14,10 +14,15 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator tabBar={(props) => <FloatingTabBar {...props} />} screenOptions={{ headerShown: false }}>
-<Tab.Screen name="Home" component={HomeScreen} />
-<Tab.Screen name="Groups" component={GroupsScreen} />
-<Tab.Screen name="Pay" component={PayScreen} />
-<Tab.Screen name="Ledger" component={LedgerScreen} />
-<Tab.Screen name="Settings" component={SettingsScreen} />
-</Tab.Navigator>); }
+    <Tab.Navigator
+      tabBar={(props) => <FloatingTabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Groups" component={GroupsScreen} />
+      <Tab.Screen name="Pay" component={PayScreen} />
+      <Tab.Screen name="Ledger" component={LedgerScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -22,7 +22,8 @@ export function buildRingMarkCircles(): MarkCircle[] {
       cx: RING_MARK_SIZE / 2 + RING_RADIUS * Math.sin(angle),
       cy: RING_MARK_SIZE / 2 - RING_RADIUS * Math.cos(angle),
     };
-    if (index > 0) return [{ ...center, r: 13, fill: brandColors.mint, opacity: 0.14 + index * 0.085 }];
+    if (index > 0)
+      return [{ ...center, r: 13, fill: brandColors.mint, opacity: 0.14 + index * 0.085 }];
     return [
       { ...center, r: 28, fill: brandColors.gold, opacity: 0.3 },
       { ...center, r: 21, fill: brandColors.gold, opacity: 1 },

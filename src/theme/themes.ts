@@ -10,6 +10,7 @@ export type ForegroundColor =
   | 'onBrand'
   | 'onBrandMuted'
   | 'onGold'
+  | 'onWhite'
   | 'highlight';
 
 /** Colors of the green surfaces, which are the same in both color schemes. */
@@ -39,6 +40,7 @@ const brandForeground = {
   onBrand: brandColors.white,
   onBrandMuted: '#DCEAE0',
   onGold: brandColors.deepGreen,
+  onWhite: brandColors.green,
   highlight: brandColors.gold,
 };
 

@@ -41,13 +41,18 @@ export type RootStackParamList = {
   ReviewAuditLog: undefined;
 };
 
-export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
 
-export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<BottomTabScreenProps<TabParamList, Name>, NativeStackScreenProps<RootStackParamList>>;
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<RootStackParamList>
+>;
 
 // Types `useNavigation()` everywhere, as React Navigation documents.
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootStackParamList {}

@@ -1,6 +1,17 @@
 import { i18n } from '@/i18n';
 
-import { addDays, formatCountdown, formatDate, formatDateTime, formatLongDate, formatRecentTime, formatRelativeDay, formatShortDate, formatShortMonth, formatWeekdayDate } from './dates';
+import {
+  addDays,
+  formatCountdown,
+  formatDate,
+  formatDateTime,
+  formatLongDate,
+  formatRecentTime,
+  formatRelativeDay,
+  formatShortDate,
+  formatShortMonth,
+  formatWeekdayDate,
+} from './dates';
 import { recordServerTime } from './serverClock';
 
 const t = i18n.getFixedT('en');
@@ -24,7 +35,10 @@ it('names the month of a year and month', () => {
 });
 
 it('omits only the current year from a short date', () => {
-  expect(['2027-01-17', '2028-01-17'].map((date) => formatShortDate(t, date))).toEqual(['17 Jan', '17 Jan 2028']);
+  expect(['2027-01-17', '2028-01-17'].map((date) => formatShortDate(t, date))).toEqual([
+    '17 Jan',
+    '17 Jan 2028',
+  ]);
 });
 
 it('names the weekday', () => {

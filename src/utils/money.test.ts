@@ -5,7 +5,9 @@ describe('parseAmount', () => {
   it.each(vectors.amounts)('reads "$input" as the vectors specify', ({ input, ...vector }) => {
     const result = parseAmount(input);
 
-    expect(result.isValid ? { expected: result.value } : { expectedError: result.code }).toEqual(vector);
+    expect(result.isValid ? { expected: result.value } : { expectedError: result.code }).toEqual(
+      vector,
+    );
   });
 
   it.each([

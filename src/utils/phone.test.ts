@@ -4,7 +4,9 @@ import { formatPhone, parsePhone } from './phone';
 it.each(vectors.phoneNumbers)('reads "$input" as the vectors specify', ({ input, ...vector }) => {
   const result = parsePhone(input);
 
-  expect(result.isValid ? { expected: result.value } : { expectedError: result.code }).toEqual(vector);
+  expect(result.isValid ? { expected: result.value } : { expectedError: result.code }).toEqual(
+    vector,
+  );
 });
 
 it('refuses letters', () => {

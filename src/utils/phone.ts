@@ -3,10 +3,7 @@ import type { ParseResult } from './parseResult';
 export const COUNTRY_PREFIX = '+251';
 
 export type PhoneErrorCode =
-  | 'phone_invalid'
-  | 'phone_invalid_length'
-  | 'phone_not_mobile'
-  | 'phone_country_unsupported';
+  'phone_invalid' | 'phone_invalid_length' | 'phone_not_mobile' | 'phone_country_unsupported';
 
 const NATIONAL_NUMBER_LENGTH = 9;
 /** Contact apps wrap a copied number in direction marks. */

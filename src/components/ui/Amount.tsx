@@ -13,7 +13,14 @@ interface AmountProps extends Omit<TextProps, 'children'> {
   isSigned?: boolean;
 }
 
-export function Amount({ santim, isUnitHidden = false, isSigned = false, variant = 'label', color, ...textProps }: AmountProps): ReactElement {
+export function Amount({
+  santim,
+  isUnitHidden = false,
+  isSigned = false,
+  variant = 'label',
+  color,
+  ...textProps
+}: AmountProps): ReactElement {
   const { t } = useTranslation();
   const sign = isSigned && santim > 0 ? '+' : '';
   const hasSmallUnit = variant === 'display' && !isUnitHidden;
@@ -25,7 +32,11 @@ export function Amount({ santim, isUnitHidden = false, isSigned = false, variant
       {hasSmallUnit && ' '}
       {hasSmallUnit && (
         // A nested line height would replace the display line height on Android.
-        <Text variant="heading" color={color === 'onBrand' ? 'onBrandMuted' : 'muted'} style={{ lineHeight: undefined }}>
+        <Text
+          variant="heading"
+          color={color === 'onBrand' ? 'onBrandMuted' : 'muted'}
+          style={{ lineHeight: undefined }}
+        >
           {t('common.birr')}
         </Text>
       )}

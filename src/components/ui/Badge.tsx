@@ -18,7 +18,9 @@ export function Badge({ label, tone = 'primary', icon }: BadgeProps): ReactEleme
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
-      <Text variant="badge" color={tone} style={styles.label}>{label}</Text>
+      <Text variant="badge" color={tone} style={styles.label}>
+        {label}
+      </Text>
     </Row>
   );
 }

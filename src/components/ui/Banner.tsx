@@ -25,19 +25,38 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
-export function Banner({ message, title, tone = 'info', icon = DEFAULT_ICONS[tone], action }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  title,
+  tone = 'info',
+  icon = DEFAULT_ICONS[tone],
+  action,
+}: BannerProps): ReactElement {
   const { tones } = useTheme();
   return (
     <Row gap="sm" align="flex-start" style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
       <Icon name={icon} color={tone} />
       <Stack gap="none" isFlexible>
-        <Stack gap="none" accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
-          {title ? <Text variant="label" color={tone}>{title}</Text> : null}
-          <Text color={tone} style={styles.message}>{message}</Text>
+        <Stack
+          gap="none"
+          accessible
+          role={tone === 'danger' ? 'alert' : undefined}
+          aria-live="polite"
+        >
+          {title ? (
+            <Text variant="label" color={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text color={tone} style={styles.message}>
+            {message}
+          </Text>
         </Stack>
         {action && (
           <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="label" color={tone} style={styles.actionLabel}>{action.label}</Text>
+            <Text variant="label" color={tone} style={styles.actionLabel}>
+              {action.label}
+            </Text>
           </Touchable>
         )}
       </Stack>

@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { brandColors, MIN_TARGET_SIZE, radius, spacing, useTheme, type ForegroundColor, type Theme } from '@/theme';
+import {
+  brandColors,
+  MIN_TARGET_SIZE,
+  radius,
+  spacing,
+  useTheme,
+  type ForegroundColor,
+  type Theme,
+} from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'tinted' | 'gold' | 'danger' | 'dangerTinted' | 'text' | 'onBrand';
+export type ButtonVariant =
+  'primary' | 'tinted' | 'gold' | 'danger' | 'dangerTinted' | 'text' | 'onBrand';
 
 interface ButtonProps {
   label: string;
@@ -21,7 +30,11 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant, isDisabled: boolean): [background: string | undefined, foreground: ForegroundColor] {
+function getButtonColors(
+  { colors, tones }: Theme,
+  variant: ButtonVariant,
+  isDisabled: boolean,
+): [background: string | undefined, foreground: ForegroundColor] {
   switch (variant) {
     case 'text':
       return [undefined, isDisabled ? 'muted' : 'accent'];
@@ -43,7 +56,17 @@ function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant, isDis
   }
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isCompact = false, isLoading = false, isDisabled = false, accessibilityLabel = label, style }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact = false,
+  isLoading = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps): ReactElement {
   const theme = useTheme();
   const [backgroundColor, color] = getButtonColors(theme, variant, isDisabled);
 
@@ -53,10 +76,25 @@ export function Button({ label, onPress, variant = 'primary', icon, isCompact = 
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, isCompact && styles.compact, isCompact && variant === 'onBrand' && styles.pill, { backgroundColor }, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isCompact && variant === 'onBrand' && styles.pill,
+        { backgroundColor },
+        style,
+      ]}
     >
-      {isLoading ? <ActivityIndicator color={theme.foreground[color]} /> : icon && <Icon name={icon} color={color} />}
-      <Text variant="label" color={color} align="center" style={[styles.label, !isCompact && styles.largeLabel]}>
+      {isLoading ? (
+        <ActivityIndicator color={theme.foreground[color]} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
+      <Text
+        variant="label"
+        color={color}
+        align="center"
+        style={[styles.label, !isCompact && styles.largeLabel]}
+      >
         {label}
       </Text>
     </Touchable>

@@ -16,7 +16,9 @@ export function Checkbox({ isChecked, isRound = false }: CheckboxProps): ReactEl
   const styles = useStyles();
   return (
     <View style={[styles.box, isRound && styles.round, isChecked && styles.checked]}>
-      {isChecked && <Icon name={isChecked === 'mixed' ? 'remove' : 'checkmark'} size={17} color="onBrand" />}
+      {isChecked && (
+        <Icon name={isChecked === 'mixed' ? 'remove' : 'checkmark'} size={17} color="onBrand" />
+      )}
     </View>
   );
 }
@@ -27,7 +29,15 @@ interface CheckboxRowProps extends Omit<ListRowProps, 'leading' | 'onPress'> {
 }
 
 export function CheckboxRow({ isChecked, onChange, ...rowProps }: CheckboxRowProps): ReactElement {
-  return <ListRow {...rowProps} role="checkbox" aria-checked={isChecked} leading={<Checkbox isChecked={isChecked} />} onPress={() => onChange(isChecked !== true)} />;
+  return (
+    <ListRow
+      {...rowProps}
+      role="checkbox"
+      aria-checked={isChecked}
+      leading={<Checkbox isChecked={isChecked} />}
+      onPress={() => onChange(isChecked !== true)}
+    />
+  );
 }
 
 interface RadioRowProps extends Omit<ListRowProps, 'trailing'> {
@@ -36,11 +46,26 @@ interface RadioRowProps extends Omit<ListRowProps, 'trailing'> {
 }
 
 export function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactElement {
-  return <ListRow {...rowProps} role="radio" aria-checked={isSelected} trailing={<Checkbox isChecked={isSelected} isRound />} />;
+  return (
+    <ListRow
+      {...rowProps}
+      role="radio"
+      aria-checked={isSelected}
+      trailing={<Checkbox isChecked={isSelected} isRound />}
+    />
+  );
 }
 
 const useStyles = createStyles(({ tones }) => ({
-  box: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center', borderRadius: 7, borderWidth: 1.5, borderColor: tones.neutral.solid },
+  box: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 7,
+    borderWidth: 1.5,
+    borderColor: tones.neutral.solid,
+  },
   round: { borderRadius: 12 },
   checked: { backgroundColor: tones.primary.solid, borderColor: tones.primary.solid },
 }));

@@ -18,9 +18,16 @@ export function Chip({ label, onPress, isSelected = false, icon }: ChipProps): R
   const styles = useStyles();
   const color = isSelected ? 'onBrand' : 'default';
   return (
-    <Touchable aria-label={label} aria-selected={isSelected} onPress={() => onPress()} style={[styles.chip, isSelected && styles.selected]}>
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="label" color={color} numberOfLines={1} style={styles.label}>{label}</Text>
+      <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -29,7 +36,13 @@ export function Chip({ label, onPress, isSelected = false, icon }: ChipProps): R
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.row} contentContainerStyle={styles.rowContent}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
       {children}
     </ScrollView>
   );

@@ -21,7 +21,16 @@ function extractDigits(text: string): string {
 }
 
 /** Six boxes under one invisible input, so that paste and SMS autofill work. */
-export function CodeInput({ label, isLabelHidden, hint, error, value, onChangeText, extractCode = extractDigits, ...inputProps }: CodeInputProps): ReactElement {
+export function CodeInput({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  value,
+  onChangeText,
+  extractCode = extractDigits,
+  ...inputProps
+}: CodeInputProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : undefined;
@@ -31,8 +40,17 @@ export function CodeInput({ label, isLabelHidden, hint, error, value, onChangeTe
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
-            <View key={index} style={[styles.box, index === activeIndex && styles.active, Boolean(error) && styles.invalid]}>
-              <Text variant="title" maxFontSizeMultiplier={1.3}>{value[index]}</Text>
+            <View
+              key={index}
+              style={[
+                styles.box,
+                index === activeIndex && styles.active,
+                Boolean(error) && styles.invalid,
+              ]}
+            >
+              <Text variant="title" maxFontSizeMultiplier={1.3}>
+                {value[index]}
+              </Text>
             </View>
           ))}
         </View>
@@ -57,7 +75,16 @@ export function CodeInput({ label, isLabelHidden, hint, error, value, onChangeTe
 
 const useStyles = createStyles(({ colors, foreground, tones }) => ({
   boxes: { flexDirection: 'row', gap: spacing.sm },
-  box: { flex: 1, height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  box: {
+    flex: 1,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   active: { borderWidth: 2, borderColor: foreground.accent },
   invalid: { borderColor: tones.danger.solid },
   // iOS sends no touches to a view whose opacity is below 0.01.

@@ -19,7 +19,18 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   error?: unknown;
 }
 
-export function ConfirmSheet({ message, confirmLabel, cancelLabel, onConfirm, isDestructive = false, isLoading, isDisabled, error, children, ...sheetProps }: ConfirmSheetProps): ReactElement {
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  isDestructive = false,
+  isLoading,
+  isDisabled,
+  error,
+  children,
+  ...sheetProps
+}: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet
@@ -27,8 +38,19 @@ export function ConfirmSheet({ message, confirmLabel, cancelLabel, onConfirm, is
       footer={
         <>
           <ErrorBanner error={error} />
-          <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} isLoading={isLoading} isDisabled={isDisabled} onPress={onConfirm} />
-          <Button label={cancelLabel ?? t('common.actions.notNow')} variant="text" isCompact onPress={sheetProps.onClose} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isLoading}
+            isDisabled={isDisabled}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t('common.actions.notNow')}
+            variant="text"
+            isCompact
+            onPress={sheetProps.onClose}
+          />
         </>
       }
     >

@@ -19,7 +19,12 @@ interface CopyButtonProps {
 }
 
 /** Confirms in the button itself, because a sheet would cover a toast. */
-export function CopyButton({ value, label, variant = 'plain', style }: CopyButtonProps): ReactElement {
+export function CopyButton({
+  value,
+  label,
+  variant = 'plain',
+  style,
+}: CopyButtonProps): ReactElement {
   const { t } = useTranslation();
   const { clipboard } = useAdapters();
   const [isCopied, setIsCopied] = useState(false);
@@ -42,5 +47,9 @@ export function CopyButton({ value, label, variant = 'plain', style }: CopyButto
     onPress: () => void copyValue(),
   } as const;
 
-  return variant === 'tinted' ? <Button {...buttonProps} variant="tinted" style={style} /> : <IconButton {...buttonProps} variant={variant} />;
+  return variant === 'tinted' ? (
+    <Button {...buttonProps} variant="tinted" style={style} />
+  ) : (
+    <IconButton {...buttonProps} variant={variant} />
+  );
 }

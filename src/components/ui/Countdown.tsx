@@ -15,15 +15,25 @@ interface CountdownProps extends Omit<TextProps, 'children'> {
 }
 
 /** Counts down on the server's clock. Only this text re-renders, and only when it changes. */
-export function Countdown({ target, elapsedLabel, variant = 'heading', style, ...textProps }: CountdownProps): ReactElement {
+export function Countdown({
+  target,
+  elapsedLabel,
+  variant = 'heading',
+  style,
+  ...textProps
+}: CountdownProps): ReactElement {
   const { t } = useTranslation();
   const text = useServerClock((serverTime) => {
     const remainingSeconds = Math.max(0, Math.ceil((Date.parse(target) - serverTime) / 1000));
-    return remainingSeconds === 0 && elapsedLabel ? elapsedLabel : formatCountdown(t, remainingSeconds);
+    return remainingSeconds === 0 && elapsedLabel
+      ? elapsedLabel
+      : formatCountdown(t, remainingSeconds);
   });
 
   return (
-    <Text role="timer" variant={variant} {...textProps} style={[styles.digits, style]}>{text}</Text>
+    <Text role="timer" variant={variant} {...textProps} style={[styles.digits, style]}>
+      {text}
+    </Text>
   );
 }
 

@@ -20,15 +20,31 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, tone = 'primary', children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'primary',
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <Stack gap="lg" align="center" style={styles.container}>
       <Tile icon={icon} tone={tone} size={72} isRound />
       <Stack gap="xs" style={styles.section}>
-        <Text role="heading" variant="heading" align="center">{title}</Text>
-        {message ? <Text color="muted" align="center">{message}</Text> : null}
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="muted" align="center">
+            {message}
+          </Text>
+        ) : null}
       </Stack>
-      {children ? <Stack gap="sm" style={styles.section}>{children}</Stack> : null}
+      {children ? (
+        <Stack gap="sm" style={styles.section}>
+          {children}
+        </Stack>
+      ) : null}
     </Stack>
   );
 }
@@ -42,7 +58,12 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   return (
-    <EmptyState icon="alert-circle-outline" tone="danger" title={t('common.loadFailed')} message={getErrorMessage(error)}>
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('common.loadFailed')}
+      message={getErrorMessage(error)}
+    >
       <Button label={t('common.actions.retry')} icon="refresh" variant="tinted" onPress={onRetry} />
     </EmptyState>
   );

@@ -14,7 +14,13 @@ export interface FieldProps {
 }
 
 /** The label above an input, and its error or hint below. */
-export function Field({ label, isLabelHidden = false, hint, error, children }: FieldProps & { children: ReactNode }): ReactElement {
+export function Field({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <Stack gap="sm">
       {!isLabelHidden && <Text variant="label">{label}</Text>}
@@ -22,10 +28,16 @@ export function Field({ label, isLabelHidden = false, hint, error, children }: F
       {error ? (
         <Row accessible role="alert" aria-live="polite" gap="xs" align="flex-start">
           <Icon name="alert-circle" size={17} color="danger" />
-          <Text variant="caption" color="danger" style={styles.error}>{error}</Text>
+          <Text variant="caption" color="danger" style={styles.error}>
+            {error}
+          </Text>
         </Row>
       ) : null}
-      {hint && !error ? <Text variant="caption" color="muted">{hint}</Text> : null}
+      {hint && !error ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
     </Stack>
   );
 }

@@ -23,17 +23,43 @@ interface HeaderProps {
   isTransparent?: boolean;
 }
 
-export function Header({ title, subtitle, onBack, actions, children, isTransparent = false }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  children,
+  isTransparent = false,
+}: HeaderProps): ReactElement {
   const { t } = useTranslation();
 
   const content = (
     <Stack style={styles.content}>
       {title !== undefined && (
         <Row style={styles.titleRow}>
-          {onBack && <IconButton icon="arrow-back" variant="onBrand" label={t('common.actions.back')} onPress={onBack} />}
+          {onBack && (
+            <IconButton
+              icon="arrow-back"
+              variant="onBrand"
+              label={t('common.actions.back')}
+              onPress={onBack}
+            />
+          )}
           <Stack gap="none" isFlexible>
-            <Text role="heading" variant={onBack ? 'heading' : 'title'} color="onBrand" numberOfLines={2} maxFontSizeMultiplier={1.3}>{title}</Text>
-            {subtitle ? <Text variant="caption" color="onBrandMuted" maxFontSizeMultiplier={1.3}>{subtitle}</Text> : null}
+            <Text
+              role="heading"
+              variant={onBack ? 'heading' : 'title'}
+              color="onBrand"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="onBrandMuted" maxFontSizeMultiplier={1.3}>
+                {subtitle}
+              </Text>
+            ) : null}
           </Stack>
           {actions}
         </Row>

@@ -9,7 +9,10 @@ import { Touchable } from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
 
-const ICON_COLORS = { plain: 'muted', tinted: 'primary', onBrand: 'onBrand' } satisfies Record<string, ForegroundColor>;
+const ICON_COLORS = { plain: 'muted', tinted: 'primary', onBrand: 'onBrand' } satisfies Record<
+  string,
+  ForegroundColor
+>;
 
 export interface IconButtonProps {
   icon: IconName;
@@ -21,10 +24,22 @@ export interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'plain', badgeCount = 0, isDisabled = false }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  badgeCount = 0,
+  isDisabled = false,
+}: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={[styles.button, variant !== 'plain' && styles[variant], isDisabled && styles.disabled]}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, variant !== 'plain' && styles[variant], isDisabled && styles.disabled]}
+    >
       <Icon name={icon} size={22} color={ICON_COLORS[variant]} />
       {badgeCount > 0 && (
         <View style={styles.badge}>
@@ -38,9 +53,24 @@ export function IconButton({ icon, label, onPress, variant = 'plain', badgeCount
 }
 
 const useStyles = createStyles(({ tones }) => ({
-  button: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE, borderRadius: MIN_TARGET_SIZE / 2, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    borderRadius: MIN_TARGET_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   tinted: { backgroundColor: tones.primary.tint },
   onBrand: { backgroundColor: brandColors.raised },
   disabled: { opacity: 0.4 },
-  badge: { position: 'absolute', top: -2, right: -2, minWidth: 18, paddingHorizontal: spacing.xs, borderRadius: 9, alignItems: 'center', backgroundColor: brandColors.gold },
+  badge: {
+    position: 'absolute',
+    top: -2,
+    right: -2,
+    minWidth: 18,
+    paddingHorizontal: spacing.xs,
+    borderRadius: 9,
+    alignItems: 'center',
+    backgroundColor: brandColors.gold,
+  },
 }));

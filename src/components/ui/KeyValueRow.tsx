@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ForegroundColor } from '@/theme';
 
@@ -14,14 +14,23 @@ interface KeyValueRowProps {
   trailing?: ReactNode;
 }
 
-export function KeyValueRow({ label, value, valueColor, trailing }: KeyValueRowProps): ReactElement {
+export function KeyValueRow({
+  label,
+  value,
+  valueColor,
+  trailing,
+}: KeyValueRowProps): ReactElement {
   return (
     <Row gap="xs">
       <Row accessible isFlexible justify="space-between">
-        <Text variant="caption" color="muted" style={styles.label}>{label}</Text>
-        <Text variant="label" color={valueColor} align="right" style={styles.value}>{value}</Text>
+        <Text variant="caption" color="muted" style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="label" color={valueColor} align="right" style={styles.value}>
+          {value}
+        </Text>
       </Row>
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </Row>
   );
 }
@@ -29,4 +38,6 @@ export function KeyValueRow({ label, value, valueColor, trailing }: KeyValueRowP
 const styles = StyleSheet.create({
   label: { maxWidth: '55%', fontSize: 14 },
   value: { flex: 1 },
+  // The 44-point target overlaps the gaps around the row instead of widening them.
+  trailing: { marginVertical: -6, marginRight: -10 },
 });

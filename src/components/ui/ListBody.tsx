@@ -1,6 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, SectionList, StyleSheet, View, type FlatListProps, type SectionListProps } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  SectionList,
+  StyleSheet,
+  View,
+  type FlatListProps,
+  type SectionListProps,
+} from 'react-native';
 
 import { spacing, useTheme } from '@/theme';
 
@@ -29,14 +37,31 @@ function NextPageStatus({ pagination }: { pagination: Pagination }): ReactElemen
   const { foreground } = useTheme();
 
   if (pagination.isFetchingNextPage) {
-    return <ActivityIndicator aria-label={t('common.loading')} color={foreground.accent} style={styles.spinner} />;
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={foreground.accent}
+        style={styles.spinner}
+      />
+    );
   }
   return pagination.isFetchNextPageError ? (
-    <Button label={t('common.actions.retry')} variant="text" onPress={() => void pagination.fetchNextPage()} />
+    <Button
+      label={t('common.actions.retry')}
+      variant="text"
+      onPress={() => void pagination.fetchNextPage()}
+    />
   ) : null;
 }
 
-function useListProps(onRefresh: RefreshHandler | undefined, pagination: Pagination | undefined): ReturnType<typeof useBodyScrollProps> & Pick<FlatListProps<unknown>, 'ListHeaderComponentStyle' | 'ListFooterComponent' | 'onEndReached'> {
+function useListProps(
+  onRefresh: RefreshHandler | undefined,
+  pagination: Pagination | undefined,
+): ReturnType<typeof useBodyScrollProps> &
+  Pick<
+    FlatListProps<unknown>,
+    'ListHeaderComponentStyle' | 'ListFooterComponent' | 'onEndReached'
+  > {
   const scrollProps = useBodyScrollProps(onRefresh);
   return {
     ...scrollProps,
@@ -53,14 +78,22 @@ function useListProps(onRefresh: RefreshHandler | undefined, pagination: Paginat
 
 function wrapRow(row: ReactNode, index: number, rowCount: number, isCard: boolean): ReactElement {
   return isCard ? (
-    <ListCardItem isFirst={index === 0} isLast={index === rowCount - 1}>{row}</ListCardItem>
+    <ListCardItem isFirst={index === 0} isLast={index === rowCount - 1}>
+      {row}
+    </ListCardItem>
   ) : (
     <View style={index > 0 && styles.spacedRow}>{row}</View>
   );
 }
 
 /** A screen's body for a long list: a `FlatList` with page margins, refresh and pagination. */
-export function ListBody<Item>({ onRefresh, pagination, isCard = false, renderItem, ...listProps }: SharedListProps & Omit<FlatListProps<Item>, 'onRefresh'>): ReactElement {
+export function ListBody<Item>({
+  onRefresh,
+  pagination,
+  isCard = false,
+  renderItem,
+  ...listProps
+}: SharedListProps & Omit<FlatListProps<Item>, 'onRefresh'>): ReactElement {
   const rowCount = listProps.data?.length ?? 0;
   return (
     <FlatList<Item>
@@ -72,15 +105,26 @@ export function ListBody<Item>({ onRefresh, pagination, isCard = false, renderIt
 }
 
 /** `ListBody` for a `SectionList`. */
-export function SectionListBody<Item, Section>({ onRefresh, pagination, isCard = false, renderItem, renderSectionHeader, ...listProps }: SharedListProps & Omit<SectionListProps<Item, Section>, 'onRefresh'>): ReactElement {
+export function SectionListBody<Item, Section>({
+  onRefresh,
+  pagination,
+  isCard = false,
+  renderItem,
+  renderSectionHeader,
+  ...listProps
+}: SharedListProps & Omit<SectionListProps<Item, Section>, 'onRefresh'>): ReactElement {
   return (
     <SectionList<Item, Section>
       {...useListProps(onRefresh, pagination)}
       stickySectionHeadersEnabled={false}
       renderSectionFooter={() => <View style={styles.spacedRow} />}
       {...listProps}
-      renderSectionHeader={(info) => <View style={styles.sectionHeader}>{renderSectionHeader?.(info)}</View>}
-      renderItem={(info) => wrapRow(renderItem?.(info), info.index, info.section.data.length, isCard)}
+      renderSectionHeader={(info) => (
+        <View style={styles.sectionHeader}>{renderSectionHeader?.(info)}</View>
+      )}
+      renderItem={(info) =>
+        wrapRow(renderItem?.(info), info.index, info.section.data.length, isCard)
+      }
     />
   );
 }

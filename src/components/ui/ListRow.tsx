@@ -8,7 +8,10 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'accessibilityLabel'> {
+export interface ListRowProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'accessibilityLabel'
+> {
   title: string;
   titleColor?: ForegroundColor;
   subtitle?: string;
@@ -22,13 +25,30 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   isDisabled?: boolean;
 }
 
-export function ListRow({ title, titleColor, subtitle, leading, trailing, children, onPress, hasChevron = false, isDisabled = false, ...accessibilityProps }: ListRowProps): ReactElement {
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  children,
+  onPress,
+  hasChevron = false,
+  isDisabled = false,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
   const content = (
     <>
       {leading}
       <Stack gap="none" isFlexible>
-        <Text variant="label" color={isDisabled ? 'muted' : titleColor}>{title}</Text>
-        {subtitle ? <Text variant="caption" color="muted">{subtitle}</Text> : null}
+        <Text variant="label" color={isDisabled ? 'muted' : titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
         {children}
       </Stack>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
@@ -37,13 +57,28 @@ export function ListRow({ title, titleColor, subtitle, leading, trailing, childr
   );
 
   return onPress ? (
-    <Touchable {...accessibilityProps} disabled={isDisabled} onPress={() => onPress()} style={styles.row}>{content}</Touchable>
+    <Touchable
+      {...accessibilityProps}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
   ) : (
-    <View {...accessibilityProps} style={styles.row}>{content}</View>
+    <View {...accessibilityProps} style={styles.row}>
+      {content}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
   trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
 });

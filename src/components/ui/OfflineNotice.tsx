@@ -20,21 +20,41 @@ interface OfflineNoticeProps {
 }
 
 /** Says why content may be out of date, and shows nothing when it is current. */
-export function OfflineNotice({ updatedAt, onRetry, isInline = false }: OfflineNoticeProps): ReactElement | null {
+export function OfflineNotice({
+  updatedAt,
+  onRetry,
+  isInline = false,
+}: OfflineNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
   if (isOnline && !onRetry) return null;
 
   const message = updatedAt
-    ? t(isOnline ? 'common.refreshFailed' : 'common.offline.lastUpdated', { time: formatRecentTime(t, updatedAt) })
+    ? t(isOnline ? 'common.refreshFailed' : 'common.offline.lastUpdated', {
+        time: formatRecentTime(t, updatedAt),
+      })
     : t('common.offline.title');
 
   return (
     <Row gap="sm" aria-live="polite" style={[styles.notice, isInline && styles.inline]}>
-      <Icon name={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'} size={18} color="neutral" />
-      <Text variant="caption" color="neutral" style={styles.message}>{message}</Text>
-      {isOnline && onRetry && <Button label={t('common.actions.retry')} variant="text" isCompact onPress={onRetry} style={styles.retry} />}
+      <Icon
+        name={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}
+        size={18}
+        color="neutral"
+      />
+      <Text variant="caption" color="neutral" style={styles.message}>
+        {message}
+      </Text>
+      {isOnline && onRetry && (
+        <Button
+          label={t('common.actions.retry')}
+          variant="text"
+          isCompact
+          onPress={onRetry}
+          style={styles.retry}
+        />
+      )}
     </Row>
   );
 }

@@ -25,7 +25,12 @@ interface QueryViewProps<Data> {
 }
 
 /** Shows a query's skeleton, offline state, error or content. Cached content is never hidden. */
-export function QueryView<Data>({ query, skeleton, children, isInline = false }: QueryViewProps<Data>): ReactElement {
+export function QueryView<Data>({
+  query,
+  skeleton,
+  children,
+  isInline = false,
+}: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
@@ -36,7 +41,11 @@ export function QueryView<Data>({ query, skeleton, children, isInline = false }:
   if (query.data !== undefined) {
     return (
       <>
-        <OfflineNotice updatedAt={query.dataUpdatedAt} onRetry={query.error ? refetchQuery : undefined} isInline={isInline} />
+        <OfflineNotice
+          updatedAt={query.dataUpdatedAt}
+          onRetry={query.error ? refetchQuery : undefined}
+          isInline={isInline}
+        />
         {children(query.data)}
       </>
     );
@@ -44,10 +53,21 @@ export function QueryView<Data>({ query, skeleton, children, isInline = false }:
 
   function renderPlaceholder(): ReactElement {
     if (!isOnline) {
-      return <EmptyState icon="cloud-offline-outline" tone="neutral" title={t('common.offline.title')} message={t('common.offline.message')} />;
+      return (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="neutral"
+          title={t('common.offline.title')}
+          message={t('common.offline.message')}
+        />
+      );
     }
     if (query.error) return <ErrorState error={query.error} onRetry={refetchQuery} />;
-    return <Stack accessible aria-busy aria-label={t('common.loading')}>{skeleton}</Stack>;
+    return (
+      <Stack accessible aria-busy aria-label={t('common.loading')}>
+        {skeleton}
+      </Stack>
+    );
   }
 
   return isInline ? renderPlaceholder() : <ScrollBody>{renderPlaceholder()}</ScrollBody>;

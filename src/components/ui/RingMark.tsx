@@ -16,7 +16,9 @@ export function RingMark({ size = RING_MARK_SIZE, children }: RingMarkProps): Re
     <View style={[styles.mark, { width: size, height: size }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox={`0 0 ${RING_MARK_SIZE} ${RING_MARK_SIZE}`}>
-          {buildRingMarkCircles().map((circle, index) => <Circle key={index} {...circle} />)}
+          {buildRingMarkCircles().map((circle, index) => (
+            <Circle key={index} {...circle} />
+          ))}
         </Svg>
       </View>
       {children}

@@ -30,7 +30,11 @@ export function Screen({ header, children, footer, isBrand = false }: ScreenProp
   // Android draws edge to edge and does not resize the window, so both platforms need padding.
   // The negative offset lets the keyboard cover the bottom inset.
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
       {isBrand && <BrandBackground />}
       <View style={[!isBrand && styles.statusBar, { height: insets.top }]} />
       {header}
@@ -38,7 +42,15 @@ export function Screen({ header, children, footer, isBrand = false }: ScreenProp
         <BodyInsetContext value={footer ? 0 : bottomInset}>{children}</BodyInsetContext>
       </View>
       {footer ? (
-        <View style={[styles.footer, hasFooterBorder && styles.footerBorder, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+        <View
+          style={[
+            styles.footer,
+            hasFooterBorder && styles.footerBorder,
+            { paddingBottom: bottomInset + spacing.md },
+          ]}
+        >
+          {footer}
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );

@@ -15,12 +15,28 @@ interface SectionHeaderProps {
   isMinor?: boolean;
 }
 
-export function SectionHeader({ title, subtitle, action, isMinor = false }: SectionHeaderProps): ReactElement {
+export function SectionHeader({
+  title,
+  subtitle,
+  action,
+  isMinor = false,
+}: SectionHeaderProps): ReactElement {
   return (
     <Row gap="sm" style={styles.header}>
       <Stack gap="none" isFlexible>
-        <Text role="heading" variant={isMinor ? 'caption' : 'heading'} weight="semibold" color={isMinor ? 'muted' : 'default'}>{title}</Text>
-        {subtitle ? <Text variant="caption" color="muted">{subtitle}</Text> : null}
+        <Text
+          role="heading"
+          variant={isMinor ? 'caption' : 'heading'}
+          weight="semibold"
+          color={isMinor ? 'muted' : 'default'}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
       </Stack>
       {action && <Button {...action} variant="text" isCompact style={styles.action} />}
     </Row>

@@ -16,10 +16,15 @@ interface SegmentedControlProps<Value extends string> {
   variant?: 'onBrand' | 'plain';
 }
 
-export function SegmentedControl<Value extends string>({ options, value, onChange, variant = 'onBrand' }: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  variant = 'onBrand',
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const isOnBrand = variant === 'onBrand';
-  const selectedColor = isOnBrand ? 'accent' : 'onBrand';
+  const selectedColor = isOnBrand ? 'onWhite' : 'onBrand';
   const unselectedColor = isOnBrand ? 'onBrandMuted' : 'neutral';
 
   return (
@@ -27,9 +32,26 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable key={option.value} role="tab" aria-selected={isSelected} onPress={() => onChange(option.value)} style={styles.segment}>
-            <View style={[styles.thumb, isSelected && (isOnBrand ? styles.selectedOnBrand : styles.selected)]}>
-              <Text variant="label" color={isSelected ? selectedColor : unselectedColor} align="center" maxFontSizeMultiplier={1.3} style={styles.label}>
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View
+              style={[
+                styles.thumb,
+                isSelected && (isOnBrand ? styles.selectedOnBrand : styles.selected),
+              ]}
+            >
+              <Text
+                variant="label"
+                color={isSelected ? selectedColor : unselectedColor}
+                align="center"
+                maxFontSizeMultiplier={1.3}
+                style={styles.label}
+              >
                 {option.label}
               </Text>
             </View>
@@ -43,9 +65,20 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
 const useStyles = createStyles(({ colors, tones }) => ({
   track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.subtle },
   brandTrack: { backgroundColor: brandColors.inset },
-  segment: { flexGrow: 1, flexShrink: 1, minWidth: '22%', minHeight: MIN_TARGET_SIZE, padding: SEGMENT_INSET },
-  thumb: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radius.control - SEGMENT_INSET },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '22%',
+    minHeight: MIN_TARGET_SIZE,
+    padding: SEGMENT_INSET,
+  },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control - SEGMENT_INSET,
+  },
   selected: { backgroundColor: tones.primary.solid },
-  selectedOnBrand: { backgroundColor: colors.card },
+  selectedOnBrand: { backgroundColor: brandColors.white },
   label: { fontSize: 14, lineHeight: 20 },
 }));

@@ -1,6 +1,15 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -35,13 +44,25 @@ export function Sheet({ isVisible, ...contentProps }: SheetProps): ReactElement 
 
   // No native animation: iOS cannot present a modal while another is animating out.
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="none" onRequestClose={contentProps.onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      onRequestClose={contentProps.onClose}
+    >
       <SheetContent {...contentProps} />
     </Modal>
   );
 }
 
-function SheetContent({ onClose, title, subtitle, children, footer }: Omit<SheetProps, 'isVisible'>): ReactElement {
+function SheetContent({
+  onClose,
+  title,
+  subtitle,
+  children,
+  footer,
+}: Omit<SheetProps, 'isVisible'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -49,27 +70,61 @@ function SheetContent({ onClose, title, subtitle, children, footer }: Omit<Sheet
   const [progress] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    const animation = Animated.timing(progress, { toValue: 1, duration: ENTRY_DURATION_MS, easing: Easing.out(Easing.cubic), useNativeDriver: true });
+    const animation = Animated.timing(progress, {
+      toValue: 1,
+      duration: ENTRY_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    });
     animation.start();
     return () => animation.stop();
   }, [progress]);
 
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [isMotionReduced ? 0 : ENTRY_DISTANCE, 0] });
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [isMotionReduced ? 0 : ENTRY_DISTANCE, 0],
+  });
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: progress }]}>
-        <Pressable aria-hidden accessible={false} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          accessible={false}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
       </Animated.View>
-      <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg, transform: [{ translateY }] }]}>
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.sheet,
+          { paddingBottom: insets.bottom + spacing.lg, transform: [{ translateY }] },
+        ]}
+      >
         <Row gap="sm" align="flex-start" style={styles.header}>
           <Stack gap="none" isFlexible style={styles.titles}>
-            <Text role="heading" variant="title" style={styles.title}>{title}</Text>
-            {subtitle ? <Text variant="caption" color="muted">{subtitle}</Text> : null}
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="muted">
+                {subtitle}
+              </Text>
+            ) : null}
           </Stack>
           <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={styles.scroll} contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -78,10 +133,16 @@ function SheetContent({ onClose, title, subtitle, children, footer }: Omit<Sheet
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   container: { flex: 1, justifyContent: 'flex-end' },
   scrim: { backgroundColor: colors.scrim },
-  sheet: { flexShrink: 1, backgroundColor: colors.page, borderTopLeftRadius: radius.pill, borderTopRightRadius: radius.pill },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.page,
+    boxShadow: isDark ? `0 -1px 0 ${colors.border}` : undefined,
+    borderTopLeftRadius: radius.pill,
+    borderTopRightRadius: radius.pill,
+  },
   header: { padding: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },
   titles: { paddingTop: spacing.sm },
   title: { fontSize: 20, lineHeight: 28 },

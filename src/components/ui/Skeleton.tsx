@@ -16,14 +16,20 @@ interface SkeletonProps {
 }
 
 /** A pulsing block that stands for text or a control that is loading. */
-export function Skeleton({ width = '100%', height = 14, isOnBrand = false }: SkeletonProps): ReactElement {
+export function Skeleton({
+  width = '100%',
+  height = 14,
+  isOnBrand = false,
+}: SkeletonProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const [phase] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
     if (isMotionReduced) return undefined;
-    const animation = Animated.loop(Animated.timing(phase, { toValue: 1, duration: PULSE_DURATION_MS, useNativeDriver: true }));
+    const animation = Animated.loop(
+      Animated.timing(phase, { toValue: 1, duration: PULSE_DURATION_MS, useNativeDriver: true }),
+    );
     animation.start();
     return () => animation.stop();
   }, [isMotionReduced, phase]);

@@ -20,16 +20,28 @@ function Bar({ segments }: { segments: BarSegment[] }): ReactElement {
   return (
     <View style={[styles.bar, isSeparated && styles.separatedBar]}>
       {visibleSegments.map(({ value, color }, index) => (
-        <View key={index} style={[isSeparated && styles.separatedSegment, { flex: (100 * value) / total, backgroundColor: color }]} />
+        <View
+          key={index}
+          style={[
+            isSeparated && styles.separatedSegment,
+            { flex: (100 * value) / total, backgroundColor: color },
+          ]}
+        />
       ))}
     </View>
   );
 }
 
 /** Shows how a total divides. Decorative: the rows beside it carry the figures. */
-export function SplitBar({ segments }: { segments: { value: number; tone: Tone }[] }): ReactElement {
+export function SplitBar({
+  segments,
+}: {
+  segments: { value: number; tone: Tone }[];
+}): ReactElement {
   const { tones } = useTheme();
-  return <Bar segments={segments.map(({ value, tone }) => ({ value, color: tones[tone].solid }))} />;
+  return (
+    <Bar segments={segments.map(({ value, tone }) => ({ value, color: tones[tone].solid }))} />
+  );
 }
 
 interface ProgressBarProps {
@@ -41,10 +53,23 @@ interface ProgressBarProps {
   isOnTint?: boolean;
 }
 
-export function ProgressBar({ value, total, accessibilityLabel, tone = 'primary', isOnTint = false }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  value,
+  total,
+  accessibilityLabel,
+  tone = 'primary',
+  isOnTint = false,
+}: ProgressBarProps): ReactElement {
   const { colors, tones } = useTheme();
   return (
-    <View accessible role="progressbar" aria-label={accessibilityLabel} aria-valuemin={0} aria-valuemax={100} aria-valuenow={total > 0 ? Math.round((100 * value) / total) : 0}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={accessibilityLabel}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={total > 0 ? Math.round((100 * value) / total) : 0}
+    >
       <Bar
         segments={[
           { value, color: tones[tone].solid },
@@ -56,7 +81,12 @@ export function ProgressBar({ value, total, accessibilityLabel, tone = 'primary'
 }
 
 const styles = StyleSheet.create({
-  bar: { height: BAR_HEIGHT, flexDirection: 'row', borderRadius: BAR_HEIGHT / 2, overflow: 'hidden' },
+  bar: {
+    height: BAR_HEIGHT,
+    flexDirection: 'row',
+    borderRadius: BAR_HEIGHT / 2,
+    overflow: 'hidden',
+  },
   separatedBar: { gap: 3 },
   separatedSegment: { minWidth: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
 });

@@ -12,14 +12,36 @@ interface StackProps extends ViewProps {
 }
 
 /** Lays out its children from top to bottom. */
-export function Stack({ gap = 'md', align, justify, isFlexible = false, style, ...viewProps }: StackProps): ReactElement {
-  const layout = { gap: gap === 'none' ? 0 : spacing[gap], alignItems: align, justifyContent: justify };
+export function Stack({
+  gap = 'md',
+  align,
+  justify,
+  isFlexible = false,
+  style,
+  ...viewProps
+}: StackProps): ReactElement {
+  const layout = {
+    gap: gap === 'none' ? 0 : spacing[gap],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View {...viewProps} style={[layout, isFlexible && styles.flexible, style]} />;
 }
 
 /** Lays out its children side by side, centered vertically. */
-export function Row({ align = 'center', isWrapping = false, style, ...stackProps }: StackProps & { isWrapping?: boolean }): ReactElement {
-  return <Stack {...stackProps} align={align} style={[styles.row, isWrapping && styles.wrapping, style]} />;
+export function Row({
+  align = 'center',
+  isWrapping = false,
+  style,
+  ...stackProps
+}: StackProps & { isWrapping?: boolean }): ReactElement {
+  return (
+    <Stack
+      {...stackProps}
+      align={align}
+      style={[styles.row, isWrapping && styles.wrapping, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

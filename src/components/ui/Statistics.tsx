@@ -27,8 +27,12 @@ export function Statistics({ items, variant = 'onBrand' }: StatisticsProps): Rea
     <View style={styles.row}>
       {items.map(({ label, value }) => (
         <View key={label} accessible style={[styles.item, { minWidth }]}>
-          <Text variant="caption" color={isOnBrand ? 'onBrandMuted' : 'muted'} align={align}>{label}</Text>
-          <Text variant="label" color={isOnBrand ? 'onBrand' : 'default'} align={align}>{value}</Text>
+          <Text variant="caption" color={isOnBrand ? 'onBrandMuted' : 'muted'} align={align}>
+            {label}
+          </Text>
+          <Text variant="label" color={isOnBrand ? 'onBrand' : 'default'} align={align}>
+            {value}
+          </Text>
         </View>
       ))}
     </View>

@@ -21,11 +21,35 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
     <Row gap="xs">
       <Stack gap="none" isFlexible>
         <Text variant="label">{label}</Text>
-        {hint ? <Text variant="caption" color="muted">{hint}</Text> : null}
+        {hint ? (
+          <Text variant="caption" color="muted">
+            {hint}
+          </Text>
+        ) : null}
       </Stack>
-      <IconButton icon="remove" variant="tinted" label={t('common.decrease', { label })} isDisabled={value <= min} onPress={() => onChange(value - 1)} />
-      <Text variant="title" align="center" aria-live="polite" aria-label={`${label}, ${value}`} style={styles.value}>{value}</Text>
-      <IconButton icon="add" variant="tinted" label={t('common.increase', { label })} isDisabled={value >= max} onPress={() => onChange(value + 1)} />
+      <IconButton
+        icon="remove"
+        variant="tinted"
+        label={t('common.decrease', { label })}
+        isDisabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text
+        variant="title"
+        align="center"
+        aria-live="polite"
+        aria-label={`${label}, ${value}`}
+        style={styles.value}
+      >
+        {value}
+      </Text>
+      <IconButton
+        icon="add"
+        variant="tinted"
+        label={t('common.increase', { label })}
+        isDisabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
     </Row>
   );
 }

@@ -5,7 +5,10 @@ import { brandColors, useTheme } from '@/theme';
 
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'isDisabled'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'leading' | 'isDisabled'
+> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
@@ -21,7 +24,12 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       onPress={() => onChange(!isOn)}
       trailing={
         <View aria-hidden style={styles.indicator}>
-          <Switch value={isOn} disabled={rowProps.isDisabled} thumbColor={brandColors.white} trackColor={{ true: tones.primary.solid, false: tones.neutral.solid }} />
+          <Switch
+            value={isOn}
+            disabled={rowProps.isDisabled}
+            thumbColor={brandColors.white}
+            trackColor={{ true: tones.primary.solid, false: tones.neutral.solid }}
+          />
         </View>
       }
     />

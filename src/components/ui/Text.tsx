@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { fontFamilies, typography, useTheme, type FontWeight, type ForegroundColor, type TextVariant } from '@/theme';
+import {
+  fontFamilies,
+  typography,
+  useTheme,
+  type FontWeight,
+  type ForegroundColor,
+  type TextVariant,
+} from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -10,7 +17,14 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'default', weight, align, style, ...textProps }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'default',
+  weight,
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
   const { foreground } = useTheme();
   return (
     <NativeText

@@ -17,16 +17,40 @@ interface TextFieldProps extends FieldProps, TextInputProps {
   trailing?: ReactNode;
 }
 
-export function TextField({ label, isLabelHidden, hint, error, icon, prefix, suffix, trailing, onFocus, onBlur, style, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  icon,
+  prefix,
+  suffix,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { foreground } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid, Boolean(trailing) && styles.boxWithControl]}>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          Boolean(trailing) && styles.boxWithControl,
+        ]}
+      >
         {icon && <Icon name={icon} color="muted" />}
-        {prefix ? <Text variant="heading" color="muted">{prefix}</Text> : null}
+        {prefix ? (
+          <Text variant="heading" color="muted">
+            {prefix}
+          </Text>
+        ) : null}
         <TextInput
           aria-label={label}
           placeholderTextColor={foreground.muted}
@@ -57,11 +81,20 @@ interface PickerFieldProps extends FieldProps {
 }
 
 /** Looks like a text field and opens a picker or a sheet. */
-export function PickerField({ value, icon, onPress, ...fieldProps }: PickerFieldProps): ReactElement {
+export function PickerField({
+  value,
+  icon,
+  onPress,
+  ...fieldProps
+}: PickerFieldProps): ReactElement {
   const styles = useStyles();
   return (
     <Field {...fieldProps}>
-      <Touchable aria-label={`${fieldProps.label}, ${value}`} onPress={() => onPress()} style={[styles.box, Boolean(fieldProps.error) && styles.invalid]}>
+      <Touchable
+        aria-label={`${fieldProps.label}, ${value}`}
+        onPress={() => onPress()}
+        style={[styles.box, Boolean(fieldProps.error) && styles.invalid]}
+      >
         <Icon name={icon} color="accent" />
         <Text style={styles.pickerValue}>{value}</Text>
         <Icon name="chevron-down" size={18} color="muted" />
@@ -94,9 +127,6 @@ const useStyles = createStyles(({ colors, foreground, tones }) => ({
     fontFamily: fontFamilies.regular,
     fontSize: 16,
     color: foreground.default,
-    // The box's border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   pickerValue: { flex: 1, paddingVertical: spacing.sm, fontSize: 16 },

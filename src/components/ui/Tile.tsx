@@ -16,10 +16,20 @@ interface TileProps {
   size?: number;
 }
 
-export function Tile({ label, icon, tone = 'primary', isRound = false, size = 40 }: TileProps): ReactElement {
+export function Tile({
+  label,
+  icon,
+  tone = 'primary',
+  isRound = false,
+  size = 40,
+}: TileProps): ReactElement {
   const { tones } = useTheme();
   const [backgroundColor, color]: [string, ForegroundColor] =
-    tone === 'highlight' ? [brandColors.gold, 'onGold'] : tone === 'onBrand' ? [brandColors.raised, 'onBrand'] : [tones[tone].tint, tone];
+    tone === 'highlight'
+      ? [brandColors.gold, 'onGold']
+      : tone === 'onBrand'
+        ? [brandColors.raised, 'onBrand']
+        : [tones[tone].tint, tone];
   const shape = { width: size, height: size, borderRadius: size * (isRound ? 0.5 : 0.3) };
 
   return (
@@ -27,7 +37,14 @@ export function Tile({ label, icon, tone = 'primary', isRound = false, size = 40
       {icon ? (
         <Icon name={icon} size={size / 2} color={color} />
       ) : (
-        <Text variant={size >= 56 ? 'title' : 'label'} weight="bold" color={color} allowFontScaling={false}>{label}</Text>
+        <Text
+          variant={size >= 56 ? 'title' : 'label'}
+          weight="bold"
+          color={color}
+          allowFontScaling={false}
+        >
+          {label}
+        </Text>
       )}
     </View>
   );

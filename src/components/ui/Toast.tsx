@@ -1,4 +1,12 @@
-import { createContext, use, useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -55,7 +63,11 @@ function Toast({ message, kind }: ToastContent): ReactElement {
   const isError = kind === 'error';
 
   useEffect(() => {
-    const animation = Animated.timing(opacity, { toValue: 1, duration: FADE_DURATION_MS, useNativeDriver: true });
+    const animation = Animated.timing(opacity, {
+      toValue: 1,
+      duration: FADE_DURATION_MS,
+      useNativeDriver: true,
+    });
     animation.start();
     return () => animation.stop();
   }, [opacity]);
@@ -63,8 +75,14 @@ function Toast({ message, kind }: ToastContent): ReactElement {
   // At the top, a toast is clear of the keyboard, the tab bar and the main action.
   return (
     <Animated.View style={[styles.toast, { top: insets.top + spacing.sm, opacity }]}>
-      <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={22} color={isError ? 'danger' : 'accent'} />
-      <Text variant="label" style={styles.message}>{message}</Text>
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        size={22}
+        color={isError ? 'danger' : 'accent'}
+      />
+      <Text variant="label" style={styles.message}>
+        {message}
+      </Text>
     </Animated.View>
   );
 }

@@ -8,7 +8,10 @@ const BAND_HEIGHT = 10;
 const PATTERN_WIDTH = 28;
 
 function buildDiamondPath(width: number, offset: number): string {
-  return Array.from({ length: Math.ceil(width / PATTERN_WIDTH) }, (_, index) => `M${offset + index * PATTERN_WIDTH} 5l4.5 -3.5l4.5 3.5l-4.5 3.5z`).join('');
+  return Array.from(
+    { length: Math.ceil(width / PATTERN_WIDTH) },
+    (_, index) => `M${offset + index * PATTERN_WIDTH} 5l4.5 -3.5l4.5 3.5l-4.5 3.5z`,
+  ).join('');
 }
 
 /** The band of gold and sage diamonds that ends a green surface. */

@@ -27,7 +27,12 @@ export function useBodyScrollProps(
     contentContainerStyle: { flexGrow: 1, paddingBottom: bottomInset + spacing.lg },
     refreshControl: onRefresh && (
       // A refetch stays paused while offline, so its promise would keep the spinner on screen.
-      <RefreshControl refreshing={isRefreshing && isOnline} onRefresh={startRefresh} colors={[brandColors.green]} tintColor={foreground.accent} />
+      <RefreshControl
+        refreshing={isRefreshing && isOnline}
+        onRefresh={startRefresh}
+        colors={[brandColors.green]}
+        tintColor={foreground.accent}
+      />
     ),
   };
 }

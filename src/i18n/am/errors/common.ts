@@ -13,6 +13,8 @@ export const commonErrors: Translation<typeof english> = {
   request_too_large: 'በአንድ ጊዜ ለመላክ በጣም ብዙ ነው።',
   value_out_of_range: 'ከ{{minimum}} እስከ {{maximum}} ያለ ቁጥር ያስገቡ።',
   rate_limited: 'ሙከራዎች በዝተዋል። ትንሽ ቆይተው እንደገና ይሞክሩ።',
+  text_too_short: 'ቢያንስ {{minimumLength}} ፊደላት ያስገቡ።',
+  text_too_long: 'ቢበዛ {{maximumLength}} ፊደላት ይጠቀሙ።',
   amount_invalid: 'መጠኑን በብር ያስገቡ፤ ለምሳሌ 1,500 ወይም 86.40።',
   amount_ambiguous: 'ለሺዎች ኮማ፣ ለሳንቲም ቢበዛ ሁለት አሃዝ ይጠቀሙ፤ ለምሳሌ 1,500.50።',
   amount_not_positive: 'ከ0 በላይ የሆነ መጠን ያስገቡ።',

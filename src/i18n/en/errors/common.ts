@@ -10,6 +10,8 @@ export const commonErrors = {
   request_too_large: 'That is too much to send at once.',
   value_out_of_range: 'Enter a number from {{minimum}} to {{maximum}}.',
   rate_limited: 'Too many attempts. Wait a little, then try again.',
+  text_too_short: 'Enter at least {{minimumLength}} characters.',
+  text_too_long: 'Use at most {{maximumLength}} characters.',
   amount_invalid: 'Enter an amount in birr, such as 1,500 or 86.40.',
   amount_ambiguous: 'Use a comma for thousands and at most two digits for santim, as in 1,500.50.',
   amount_not_positive: 'Enter an amount above 0.',

@@ -7,11 +7,11 @@ import { payoutsErrors } from './payouts';
 import { recordsErrors } from './records';
 
 export const errors = {
-...commonErrors,
-...accountsErrors,
-...authErrors,
-...groupsErrors,
-...paymentsErrors,
-...payoutsErrors,
-...recordsErrors,
+  ...commonErrors,
+  ...accountsErrors,
+  ...authErrors,
+  ...groupsErrors,
+  ...paymentsErrors,
+  ...payoutsErrors,
+  ...recordsErrors,
 };
