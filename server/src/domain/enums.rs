@@ -33,4 +33,17 @@ define_text_enum! { MembershipStatus { Pending, Active, Removed, Left } }
 define_text_enum! { PaymentStatus { Initiated, Confirmed, Failed, Expired } }
 define_text_enum! { PayoutKind { Pot, Refund } }
 define_text_enum! { PayoutStatus { Pending, Sent, Confirmed } }
+define_text_enum! { PayoutAccountKind { Wallet, Bank } }
+define_text_enum! {
+    AuditAction {
+        GroupApproved,
+        GroupRejected,
+        PayoutClaimed,
+        PayoutClaimedWithShortfall,
+        PayoutConfirmed,
+        PayoutFailed,
+        PayoutHeld,
+        PayoutReleased
+    }
+}
 define_text_enum! { ReceiptKind { Payment, Payout, Statement } }

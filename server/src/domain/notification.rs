@@ -77,6 +77,7 @@ pub enum NotificationBody {
 #[serde(rename_all = "camelCase")]
 pub enum PayoutEvent {
     Held,
+    Released,
     Sent,
     TransferFailed,
     Confirmed,

@@ -31,6 +31,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .configure(crate::dashboard::routes::configure_routes)
         .configure(crate::rounds::routes::configure_routes)
         .configure(crate::payouts::routes::configure_routes)
+        .configure(crate::audit_log::routes::configure_routes)
         .configure(crate::receipts::routes::configure_routes)
         .configure(crate::ledger::routes::configure_routes)
         .configure(crate::notifications::routes::configure_routes)
