@@ -31,14 +31,25 @@ CREATE TABLE payments (
     refund_amount INTEGER NOT NULL DEFAULT 0 CHECK (refund_amount >= 0),
     created_at INTEGER NOT NULL,
     confirmed_at INTEGER,
+    -- When to ask the provider for the status. NULL once there is nothing left to learn.
+    next_check_at INTEGER,
     UNIQUE (user_id, idempotency_key),
     CHECK ((status = 'confirmed') = (captured_amount IS NOT NULL AND confirmed_at IS NOT NULL))
 ) STRICT;
+
+CREATE INDEX confirmed_payments_by_user
+    ON payments (user_id, confirmed_at, id, captured_amount, refund_amount)
+    WHERE status = 'confirmed';
+CREATE INDEX initiated_payments_by_user ON payments (user_id, created_at)
+    WHERE status = 'initiated';
+CREATE INDEX payments_awaiting_check ON payments (next_check_at) WHERE next_check_at IS NOT NULL;
 
 -- An allocation is applied to its due exactly when its payment is confirmed.
 CREATE TABLE allocations (
     payment_id BLOB NOT NULL REFERENCES payments (id),
     due_id BLOB NOT NULL REFERENCES dues (id),
     amount INTEGER NOT NULL CHECK (amount > 0),
+    -- What the member still owes for the due's round, over all their shares, after this payment.
+    round_balance INTEGER NOT NULL CHECK (round_balance >= 0),
     PRIMARY KEY (payment_id, due_id)
 ) STRICT, WITHOUT ROWID;

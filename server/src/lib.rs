@@ -2,6 +2,7 @@
 
 pub mod accounts;
 pub mod audit_log;
+pub mod audit;
 pub mod auth;
 pub mod dashboard;
 pub mod database;

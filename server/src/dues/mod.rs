@@ -1,3 +1,4 @@
 //! What members owe.
 
+pub mod queries;
 pub mod routes;
