@@ -1,12 +1,16 @@
 //! What the server needs from the outside world, and the production adapters.
 
 pub mod clock;
+pub mod http_payment;
 pub mod payment;
 pub mod push;
 pub mod random;
 pub mod sms;
 
 use std::sync::Arc;
+use std::time::Duration;
+
+use url::Url;
 
 #[derive(Clone)]
 pub struct Gateways {
@@ -16,4 +20,22 @@ pub struct Gateways {
     pub sms_sender: Arc<dyn sms::SmsSender>,
     /// Without a push relay, notifications reach the inbox only.
     pub push_sender: Option<Arc<dyn push::PushSender>>,
+}
+
+/// The client follows no redirect, which could lead a request to an unencrypted address.
+fn create_http_client(timeout: Duration) -> reqwest::Result<reqwest::Client> {
+    reqwest::Client::builder()
+        .timeout(timeout)
+        .redirect(reqwest::redirect::Policy::none())
+        .build()
+}
+
+/// Keeps the path of `base_url` and percent-encodes each segment.
+fn append_path_segments(base_url: &Url, segments: &[&str]) -> Url {
+    let mut url = base_url.clone();
+    url.path_segments_mut()
+        .expect("base_url is not an HTTP URL")
+        .pop_if_empty()
+        .extend(segments);
+    url
 }

@@ -5,6 +5,7 @@ pub mod openapi;
 mod pagination;
 mod problem;
 pub mod routes;
+pub mod server;
 
 pub use authentication::{CurrentUser, Reviewer};
 pub use pagination::{Page, PageQuery};

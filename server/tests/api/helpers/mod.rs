@@ -1,0 +1,11 @@
+//! The test server, its clients, and builders that go through the API.
+
+mod app;
+mod builders;
+mod client;
+mod push_recorder;
+
+pub use app::{START_DATE, TestApp, parse_time};
+pub use builders::{build_group_terms, get_string};
+pub use client::{ApiClient, ApiResponse, Member};
+pub use push_recorder::{PushBehavior, PushRecorder, RecordedPush};
