@@ -1,3 +1,4 @@
+import { i18n } from '@/i18n';
 import type { AppStatus, BiometricResult, NotificationData } from '@/platform/adapters';
 
 /** What a phone would decide. Change it in the browser console or Playwright, as `window.zur`. */
@@ -10,6 +11,7 @@ export interface PreviewControls {
   /** Added to the device clocks. */
   clockOffsetMs: number;
   sharedTexts: string[];
+  changeLanguage(language: string): void;
   tapNotification(data: NotificationData): void;
   /** Sends the app to the background and brings it back `minuteCount` minutes later. */
   reopenAfterMinutes(minuteCount: number): void;
@@ -30,6 +32,7 @@ export const previewControls: PreviewControls = {
   willGrantNotifications: true,
   clockOffsetMs: 0,
   sharedTexts: [],
+  changeLanguage: (language) => void i18n.changeLanguage(language),
   tapNotification: (data) => notificationTapListeners.forEach((listener) => listener(data)),
   reopenAfterMinutes(minuteCount) {
     appStatusListeners.forEach((listener) => listener('background'));

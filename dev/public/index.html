@@ -10,6 +10,8 @@
       html, body { height: 100%; margin: 0; overflow: hidden; background: #2a2d2a; }
       #root { display: flex; height: 100%; max-width: 430px; margin: auto; }
       input, textarea { outline: none; }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(> input[role='switch']) > div:nth-child(2) { background: #fff !important; }
     </style>
   </head>
   <body>

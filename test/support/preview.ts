@@ -1,6 +1,6 @@
 import { test as baseTest } from '@playwright/test';
 
-import { REFRESH_TOKEN_KEY, USER_ID_KEY } from '@/platform/storageKeys';
+import { LANGUAGE_KEY, REFRESH_TOKEN_KEY, USER_ID_KEY } from '@/platform/storageKeys';
 
 import { DevServer } from './DevServer';
 import { createSession } from './members';
@@ -31,7 +31,10 @@ export const test = baseTest.extend<PreviewFixtures>({
     page.on('pageerror', (error) => pageErrors.push(error));
 
     await provide(async ({ member, path = '/' } = {}) => {
-      const items: Record<string, string> = { apiBaseUrl: server.baseUrl };
+      const items: Record<string, string> = {
+        apiBaseUrl: server.baseUrl,
+        [`storage:${LANGUAGE_KEY}`]: 'en',
+      };
       if (member) {
         const { user, refreshToken } = await createSession(server, member.phone);
         items[`storage:${USER_ID_KEY}`] = user.id;

@@ -5,14 +5,18 @@ import type { User } from '@/api/generated/types.gen';
 import { queryKeys } from '@/api/queryKeys';
 import { useApiClient } from '@/hooks/useApiClient';
 
+import { useUserId } from './useUserId';
+
 /** Many components read the user, and each would otherwise refetch it when it mounts. */
 const STALE_TIME_MS = 60_000;
 
 export function useCurrentUser(): UseQueryResult<User> {
   const client = useApiClient();
+  const userId = useUserId();
   return useQuery({
     queryKey: queryKeys.currentUser,
     queryFn: async ({ signal }) => (await getProfile({ client, signal })).data,
+    enabled: userId !== null,
     staleTime: STALE_TIME_MS,
   });
 }

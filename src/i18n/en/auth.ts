@@ -1,1 +1,31 @@
-export const auth = {} as const;
+export const auth = {
+  welcome: {
+    nameInOtherScript: 'ዙር',
+    title: 'Your equb, in your pocket',
+    message: 'Pay every group at once, and watch each draw live.',
+    phoneLabel: 'Phone number',
+    phonePlaceholder: '91 123 4567',
+    sendCode: 'Send my code',
+    codeHint: "We'll text you a 6-digit code.",
+  },
+  code: {
+    title: 'Enter your code',
+    label: '6-digit code',
+    sentTo: 'We texted a 6-digit code to {{phone}}. It works for 5 minutes.',
+    paste: 'Paste',
+    resend: 'Send a new code',
+    resendIn: 'New code in {{time}}',
+    resent: 'A new code is on its way.',
+    lockedTitle: 'Too many wrong codes',
+    lockedUntil: 'To protect your account, this number is locked until {{time}}.',
+  },
+  profile: {
+    title: 'Welcome to Zur',
+    subtitle: 'What should we call you?',
+    nameLabel: 'Your name',
+    nameHint: 'Members of your groups see this name.',
+    nameMissing: 'Enter your name.',
+    languageLabel: 'Language',
+    languageHint: 'For the app, your reminders and your receipts.',
+  },
+} as const;

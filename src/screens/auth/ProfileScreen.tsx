@@ -1,7 +1,55 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Header, Screen } from '@/components/ui';
+import { LanguageSwitch } from '@/components/auth/LanguageSwitch';
+import { NameField } from '@/components/auth/NameField';
+import { Button, Field, Header, Row, Screen, ScrollBody, Stack, Text, Tile } from '@/components/ui';
+import { useNameForm } from '@/hooks/auth/useNameForm';
+import { getInitials } from '@/utils/text';
 
 export function ProfileScreen(): ReactElement {
-  return <Screen header={<Header />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const form = useNameForm('');
+  const initials = getInitials(form.name, 2);
+
+  const header = (
+    <Header>
+      <Row gap="lg">
+        <Tile
+          tone="highlight"
+          size={56}
+          isRound
+          label={initials}
+          icon={initials ? undefined : 'person'}
+        />
+        <Stack gap="none" isFlexible>
+          <Text role="heading" variant="title" color="onBrand">
+            {t('auth.profile.title')}
+          </Text>
+          <Text color="onBrandMuted">{t('auth.profile.subtitle')}</Text>
+        </Stack>
+      </Row>
+    </Header>
+  );
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('common.actions.continue')}
+          isLoading={form.isSaving}
+          onPress={form.save}
+        />
+      }
+    >
+      <ScrollBody header={header}>
+        <Stack gap="xl">
+          <NameField form={form} />
+          <Field label={t('auth.profile.languageLabel')} hint={t('auth.profile.languageHint')}>
+            <LanguageSwitch variant="plain" />
+          </Field>
+        </Stack>
+      </ScrollBody>
+    </Screen>
+  );
 }

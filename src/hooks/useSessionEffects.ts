@@ -1,0 +1,6 @@
+import { useAccountLanguageSync } from './useLanguage';
+
+/** Runs what lasts for the whole signed-in session, whichever screen is shown. */
+export function useSessionEffects(): void {
+  useAccountLanguageSync();
+}

@@ -1,0 +1,49 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { App } from '@/App';
+import { i18n, type Language } from '@/i18n';
+import { LANGUAGE_KEY, REFRESH_TOKEN_KEY, USER_ID_KEY } from '@/platform/storageKeys';
+
+import { FakeDevice } from '../fakes/FakeDevice';
+import { DevServer, type DevServerOptions } from './DevServer';
+import { createSession } from './members';
+
+interface RenderAppOptions {
+  /** Starts the app signed in to this account. */
+  member?: { phone: string };
+  device?: FakeDevice;
+  language?: Language;
+}
+
+/** Runs one server for the tests of the calling file. They share its clock. */
+export function setUpDevServer(options?: DevServerOptions): DevServer {
+  const server = new DevServer(options);
+  beforeAll(() => server.start());
+  afterAll(() => server.dispose());
+  return server;
+}
+
+/** Renders the real app against `server`, and returns the fake phone that it runs on. */
+export async function renderApp(
+  server: DevServer,
+  { member, device = new FakeDevice(), language }: RenderAppOptions = {},
+): Promise<FakeDevice> {
+  if (member) {
+    const { user, refreshToken } = await createSession(server, member.phone);
+    await device.storage.setItem(USER_ID_KEY, user.id);
+    await device.secureStorage.setItem(REFRESH_TOKEN_KEY, refreshToken);
+  }
+  if (language) {
+    await device.storage.setItem(LANGUAGE_KEY, language);
+  }
+  // The i18n instance is a module singleton, which a real launch would create anew.
+  await i18n.changeLanguage('en');
+  render(<App apiBaseUrl={server.baseUrl} adapters={device} />);
+  return device;
+}
+
+/** Kills the app and launches it again on the same phone. */
+export async function restartApp(server: DevServer, device: FakeDevice): Promise<void> {
+  screen.unmount();
+  await renderApp(server, { device });
+}
