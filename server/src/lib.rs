@@ -1,8 +1,8 @@
 //! The Zur API server. `docs/architecture.md` describes the layers.
 
 pub mod accounts;
-pub mod audit_log;
 pub mod audit;
+pub mod audit_log;
 pub mod auth;
 pub mod dashboard;
 pub mod database;

@@ -64,10 +64,11 @@ async fn authenticate_request(request: &HttpRequest) -> Result<AuthenticatedSess
     let state = request
         .app_data::<State>()
         .expect("AppState is not registered as app data");
-    let access_token = request
-        .headers()
-        .get(AUTHORIZATION)
-        .and_then(|value| value.to_str().ok()?.strip_prefix("Bearer "))
-        .ok_or(RequestError::Unauthenticated)?;
+    let access_token = get_bearer_token(request).ok_or(RequestError::Unauthenticated)?;
     authenticate_access_token(state, access_token).await
+}
+
+pub fn get_bearer_token(request: &HttpRequest) -> Option<&str> {
+    let value = request.headers().get(AUTHORIZATION)?;
+    value.to_str().ok()?.strip_prefix("Bearer ")
 }

@@ -7,7 +7,7 @@ mod problem;
 pub mod routes;
 pub mod server;
 
-pub use authentication::{CurrentUser, Reviewer};
+pub use authentication::{CurrentUser, Reviewer, get_bearer_token};
 pub use pagination::{Page, PageQuery};
 
 pub type State = actix_web::web::Data<crate::state::AppState>;

@@ -6,11 +6,12 @@ use utoipa_actix_web::AppExt;
 
 use super::problem::{PROBLEM_CONTENT_TYPE, Problem};
 use super::routes::configure_routes;
+use crate::realtime::events::SocketCommand;
 
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Zur API", description = "Amounts are integer santim. Instants are in UTC."),
-    components(schemas(Problem)),
+    components(schemas(Problem, SocketCommand)),
     security(("bearer" = []))
 )]
 struct BaseDocument;

@@ -4,6 +4,7 @@ use futures_util::future::BoxFuture;
 
 use crate::auth;
 use crate::errors::Result;
+use crate::rounds::{announcements, draws};
 use crate::state::AppState;
 
 pub struct Job {
@@ -13,11 +14,30 @@ pub struct Job {
     pub run: fn(&AppState) -> BoxFuture<'_, Result<()>>,
 }
 
+const EVERY_SECOND: &str = "* * * * * *";
 const EVERY_MINUTE: &str = "0 * * * * *";
 const EVERY_HOUR: &str = "0 0 * * * *";
 
 /// In an order in which no job leaves work for an earlier one.
 pub const JOBS: &[Job] = &[
+    Job {
+        name: "close_expired_sockets",
+        schedule: EVERY_SECOND,
+        run: |state| {
+            state.hub.close_expired_sockets(state.now());
+            Box::pin(async { Ok(()) })
+        },
+    },
+    Job {
+        name: "draw_scheduled_rounds",
+        schedule: EVERY_SECOND,
+        run: |state| Box::pin(draws::draw_scheduled_rounds(state)),
+    },
+    Job {
+        name: "announce_drawn_rounds",
+        schedule: EVERY_SECOND,
+        run: |state| Box::pin(announcements::announce_drawn_rounds(state)),
+    },
     Job {
         name: "delete_lapsed_credentials",
         schedule: EVERY_HOUR,

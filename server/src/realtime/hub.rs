@@ -17,9 +17,11 @@ const EVENT_QUEUE_CAPACITY: usize = 256;
 /// Increases with each registration, so the lowest id is the oldest socket.
 pub(super) type SocketId = u64;
 
-/// Why the server closes a socket. The value is the WebSocket close code.
+/// Why a socket closes. The value is the WebSocket close code.
 #[derive(Debug, Clone, Copy, PartialEq)]
 pub(super) enum CloseCause {
+    ClosedByClient = 1000,
+    InternalError = 1011,
     MessageInvalid = 4400,
     /// The token has expired or its session is revoked.
     Unauthenticated = 4401,
