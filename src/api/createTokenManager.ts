@@ -1,9 +1,8 @@
-import { jwtDecode } from 'jwt-decode';
-
 import type { KeyValueStorage } from '@/platform/adapters';
 import { REFRESH_TOKEN_KEY } from '@/platform/storageKeys';
 import { getServerTime } from '@/utils/serverClock';
 
+import { getExpiryTime } from './accessToken';
 import { ApiError, isApiError } from './ApiError';
 
 const EXPIRY_MARGIN_MS = 30_000;
@@ -39,8 +38,7 @@ interface Session {
 }
 
 function isFresh(accessToken: string): boolean {
-  const { exp = 0 } = jwtDecode(accessToken);
-  return exp * 1000 - getServerTime() > EXPIRY_MARGIN_MS;
+  return getExpiryTime(accessToken) - getServerTime() > EXPIRY_MARGIN_MS;
 }
 
 export function createTokenManager(options: TokenManagerOptions): TokenManager {
