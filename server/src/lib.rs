@@ -21,4 +21,5 @@ pub mod payouts;
 pub mod realtime;
 pub mod receipts;
 pub mod rounds;
+pub mod shutdown;
 pub mod state;

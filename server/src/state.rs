@@ -11,7 +11,7 @@ use crate::domain::Timestamp;
 use crate::gateways::Gateways;
 use crate::realtime::Hub;
 
-const DATABASE_FILE_NAME: &str = "zur.db";
+pub const DATABASE_FILE_NAME: &str = "zur.db";
 
 #[derive(Clone)]
 pub struct Settings {

@@ -17,6 +17,8 @@ pub enum RequestError {
     #[error("the request body exceeds {maximum_byte_count} bytes")]
     #[serde(rename_all = "camelCase")]
     RequestTooLarge { maximum_byte_count: usize },
+    #[error("the request body did not arrive within the timeout")]
+    RequestTimedOut,
     #[error("{field} must be between {minimum} and {maximum}")]
     ValueOutOfRange {
         field: &'static str,
@@ -38,6 +40,7 @@ impl RequestError {
                 StatusCode::UNPROCESSABLE_ENTITY
             }
             Self::RequestTooLarge { .. } => StatusCode::PAYLOAD_TOO_LARGE,
+            Self::RequestTimedOut => StatusCode::REQUEST_TIMEOUT,
             Self::RateLimited { .. } => StatusCode::TOO_MANY_REQUESTS,
         }
     }

@@ -22,10 +22,12 @@ pub struct Gateways {
     pub push_sender: Option<Arc<dyn push::PushSender>>,
 }
 
-/// The client follows no redirect, which could lead a request to an unencrypted address.
+/// The client uses no proxy and follows no redirect, since either could carry a request off
+/// this machine unencrypted.
 fn create_http_client(timeout: Duration) -> reqwest::Result<reqwest::Client> {
     reqwest::Client::builder()
         .timeout(timeout)
+        .no_proxy()
         .redirect(reqwest::redirect::Policy::none())
         .build()
 }

@@ -1,9 +1,12 @@
 //! What all routes share.
 
 mod authentication;
+mod health;
+pub mod limits;
 pub mod openapi;
 mod pagination;
 mod problem;
+mod request_log;
 pub mod routes;
 pub mod server;
 

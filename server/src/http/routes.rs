@@ -3,10 +3,8 @@ use actix_web::error::JsonPayloadError;
 use actix_web::web::{self, JsonConfig, PathConfig, PayloadConfig, QueryConfig};
 use utoipa_actix_web::service_config::ServiceConfig;
 
+use super::limits::MAX_BODY_BYTE_COUNT;
 use crate::errors::{ApiError, RequestError};
-
-/// Fits a payment's 2,000 due ids.
-const MAX_BODY_BYTE_COUNT: usize = 128 * 1024;
 
 /// Registers every route, and makes the extractors answer with problem details.
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -22,6 +20,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
             RequestError::RequestInvalid { reason }.into()
         }))
         .app_data(PathConfig::default().error_handler(|_, _| RequestError::NotFound.into()))
+        .service(super::health::get_health)
         .configure(crate::auth::routes::configure_routes)
         .configure(crate::accounts::routes::configure_routes)
         .configure(crate::groups::routes::configure_routes)

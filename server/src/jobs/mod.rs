@@ -1,7 +1,10 @@
 //! Timed work. Each job is an idempotent function of the clock and of deadlines in the database.
 
+mod scheduler;
+
 use futures_util::future::BoxFuture;
 
+pub use self::scheduler::Scheduler;
 use crate::auth;
 use crate::errors::Result;
 use crate::rounds::{announcements, draws};

@@ -1,4 +1,5 @@
 use std::net::{Ipv4Addr, TcpListener};
+use std::num::NonZeroU32;
 use std::sync::Arc;
 use std::sync::atomic::{AtomicU32, Ordering};
 
@@ -13,6 +14,7 @@ use zur::domain::{Language, PhoneNumber, Role, Timestamp};
 use zur::gateways::Gateways;
 use zur::gateways::http_payment::HttpPaymentGateway;
 use zur::http::State;
+use zur::http::limits::RequestLimits;
 use zur::http::server::{ServerOptions, start_server};
 use zur::state::{AppState, Settings};
 use zur_test_support::{AdjustableClock, FakeProvider, SeededRandomSource, SmsRecorder};
@@ -152,6 +154,7 @@ impl TestApp {
 fn spawn_server(state: &State, listener: &TcpListener) -> ServerHandle {
     let options = ServerOptions {
         tls_config: None,
+        limits: RequestLimits::with_uniform_rate(NonZeroU32::MAX),
         worker_count: 2,
     };
     let server = start_server(state.clone(), listener.try_clone().unwrap(), options).unwrap();

@@ -8,6 +8,7 @@ export const commonErrors = {
   not_found: "This no longer exists, or isn't available to you.",
   request_invalid: "Zur couldn't read this request. Check what you entered, or update the app.",
   request_too_large: 'That is too much to send at once.',
+  request_timed_out: 'The connection is too slow right now. Please try again.',
   value_out_of_range: 'Enter a number from {{minimum}} to {{maximum}}.',
   rate_limited: 'Too many attempts. Wait a little, then try again.',
   text_too_short: 'Enter at least {{minimumLength}} characters.',

@@ -20,6 +20,7 @@ use tokio::sync::watch;
 use url::Url;
 use zur::domain::Santim;
 use zur::gateways::http_payment::{PaymentProviderSettings, SIGNATURE_HEADER};
+use zur::http::server::KEEP_ALIVE_TIMEOUT;
 
 pub use self::store::ProviderOutcome;
 use self::store::{PaymentStore, ProviderPayment};
@@ -28,7 +29,8 @@ const API_KEY: &str = "fake-provider-api-key";
 const WEBHOOK_SECRET: &str = "fake-provider-webhook-secret-0123456789";
 
 /// How the provider answers initiate and status requests.
-#[derive(Debug, Default, Clone, Copy, PartialEq)]
+#[derive(Debug, Default, Clone, Copy, PartialEq, serde::Deserialize)]
+#[serde(rename_all = "camelCase")]
 pub enum ProviderBehavior {
     #[default]
     Accept,
@@ -74,6 +76,7 @@ impl FakeProvider {
             App::new().configure(|config| served_provider.configure_routes(config))
         })
         .workers(1)
+        .keep_alive(KEEP_ALIVE_TIMEOUT)
         .tcp_nodelay(true)
         .disable_signals()
         .listen(listener)?;

@@ -1,0 +1,150 @@
+//! Routes under `/dev` that drive the stand-ins. They answer loopback clients only.
+
+use actix_web::guard::fn_guard;
+use actix_web::web::{self, Data, Json, Path, Query, ServiceConfig};
+use actix_web::{get, post};
+use chrono::TimeDelta;
+use serde::Deserialize;
+use serde_json::{Value, json};
+use zur::accounts::profile::set_role;
+use zur::audit::audit_ledger;
+use zur::auth::queries::find_or_insert_user;
+use zur::domain::{Language, PhoneNumber, Role, Timestamp};
+use zur::errors::{RequestError, Result};
+use zur::jobs::{Scheduler, run_all_jobs};
+use zur_test_support::ProviderBehavior;
+
+use crate::saved_state::SavedState;
+use crate::server::DevServer;
+
+/// The clock keeps running, so a `now` that a client has just computed can be slightly past.
+const CLOCK_TOLERANCE: TimeDelta = TimeDelta::minutes(1);
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    let is_loopback_client = fn_guard(|context| {
+        let peer = context.head().peer_addr;
+        peer.is_some_and(|peer| peer.ip().to_canonical().is_loopback())
+    });
+    config.service(
+        web::scope("/dev")
+            .guard(is_loopback_client)
+            .service(get_last_code)
+            .service(move_clock)
+            .service(grant_reviewer_role)
+            .service(set_provider_behavior)
+            .service(send_provider_webhook)
+            .service(list_pushes)
+            .service(run_audit),
+    );
+}
+
+#[derive(Deserialize)]
+struct PhoneRequest {
+    phone: String,
+}
+
+#[get("/sms")]
+async fn get_last_code(server: Data<DevServer>, query: Query<PhoneRequest>) -> Result<Json<Value>> {
+    let phone = PhoneNumber::parse(&query.phone)?;
+    let code = server.sms_sender.recorder.get_last_code(phone.as_str());
+    Ok(Json(json!({ "code": code.ok_or(RequestError::NotFound)? })))
+}
+
+#[derive(Deserialize)]
+struct ClockRequest {
+    now: Timestamp,
+}
+
+#[post("/clock")]
+async fn move_clock(
+    server: Data<DevServer>,
+    scheduler: Data<Scheduler>,
+    request: Json<ClockRequest>,
+) -> Result<Json<Value>> {
+    let _job_guards = scheduler.pause_jobs().await;
+    let current_time = server.state.now();
+    if request.now < current_time - CLOCK_TOLERANCE {
+        let reason = format!("now must not be before the server's time {current_time}");
+        return Err(RequestError::RequestInvalid { reason }.into());
+    }
+    server.clock.set_time(request.now.max(current_time));
+    let saved_state = SavedState {
+        clock_offset_milliseconds: server.clock.get_offset().num_milliseconds(),
+        ..server.saved_state.clone()
+    };
+    saved_state.save()?;
+    run_all_jobs(&server.state).await?;
+    Ok(Json(json!({ "now": server.state.now() })))
+}
+
+/// A number that has never signed in gets an account.
+#[post("/reviewers")]
+async fn grant_reviewer_role(
+    server: Data<DevServer>,
+    request: Json<PhoneRequest>,
+) -> Result<Json<Value>> {
+    let phone = PhoneNumber::parse(&request.phone)?;
+    let account_phone = phone.clone();
+    let mut context = server.state.create_write_context();
+    let database = &server.state.database;
+    let user_id = database
+        .run_write_transaction(async move |connection| {
+            let (id, now) = (context.generate_id(), context.now);
+            Ok(find_or_insert_user(connection, id, &account_phone, Language::En, now).await?)
+        })
+        .await?;
+    set_role(database, phone, Role::Reviewer).await?;
+    Ok(Json(json!({ "userId": user_id })))
+}
+
+#[derive(Deserialize)]
+struct BehaviorRequest {
+    behavior: ProviderBehavior,
+}
+
+#[post("/provider/behavior")]
+async fn set_provider_behavior(
+    server: Data<DevServer>,
+    request: Json<BehaviorRequest>,
+) -> Json<Value> {
+    server.provider.set_behavior(request.behavior);
+    Json(json!({}))
+}
+
+#[derive(Deserialize)]
+#[serde(rename_all = "camelCase")]
+enum WebhookAction {
+    Confirm,
+    Fail,
+}
+
+#[post("/provider/{provider_ref}/{action}")]
+async fn send_provider_webhook(
+    server: Data<DevServer>,
+    path: Path<(String, WebhookAction)>,
+) -> Result<Json<Value>> {
+    let (provider_ref, action) = path.into_inner();
+    let provider = &server.provider;
+    if provider.find_amount(&provider_ref).is_none() {
+        return Err(RequestError::NotFound.into());
+    }
+    let status = match action {
+        WebhookAction::Confirm => provider.confirm_payment(&provider_ref).await?,
+        WebhookAction::Fail => provider.fail_payment(&provider_ref).await?,
+    };
+    if !status.is_success() {
+        return Err(anyhow::anyhow!("the webhook got status {status}").into());
+    }
+    Ok(Json(json!({ "webhookStatus": status.as_u16() })))
+}
+
+#[get("/pushes")]
+async fn list_pushes(server: Data<DevServer>) -> Json<Value> {
+    Json(json!({ "items": server.push_sender.get_pushes(), "nextCursor": null }))
+}
+
+#[get("/audit")]
+async fn run_audit(server: Data<DevServer>) -> Result<Json<Value>> {
+    let violations = audit_ledger(&server.state.database.readers).await?;
+    Ok(Json(json!({ "violations": violations })))
+}
