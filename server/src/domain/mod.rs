@@ -2,10 +2,12 @@
 
 pub mod allocation;
 pub mod draw;
+pub mod due;
 mod enums;
 mod money;
 pub mod notification;
 pub mod one_time_code;
+pub mod payment_deadlines;
 mod phone;
 mod receipt_number;
 pub mod schedule;

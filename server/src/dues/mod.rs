@@ -2,3 +2,4 @@
 
 pub mod queries;
 pub mod routes;
+pub mod service;

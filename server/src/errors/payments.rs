@@ -7,12 +7,18 @@ use utoipa::ToSchema;
 pub enum PaymentError {
     #[error("previewHash does not match the current split")]
     PreviewOutdated,
+    #[error("Idempotency-Key was already used with another request body")]
+    IdempotencyKeyReused,
+    #[error("one payment covers at most {maximum_due_count} dues")]
+    #[serde(rename_all = "camelCase")]
+    TooManyDues { maximum_due_count: usize },
 }
 
 impl PaymentError {
     pub(super) fn get_status_code(&self) -> StatusCode {
         match self {
-            Self::PreviewOutdated => StatusCode::CONFLICT,
+            Self::PreviewOutdated | Self::IdempotencyKeyReused => StatusCode::CONFLICT,
+            Self::TooManyDues { .. } => StatusCode::UNPROCESSABLE_ENTITY,
         }
     }
 }

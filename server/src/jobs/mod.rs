@@ -7,6 +7,7 @@ use futures_util::future::BoxFuture;
 pub use self::scheduler::Scheduler;
 use crate::auth;
 use crate::errors::Result;
+use crate::payments::reconciliation;
 use crate::rounds::{announcements, draws};
 use crate::state::AppState;
 
@@ -30,6 +31,11 @@ pub const JOBS: &[Job] = &[
             state.hub.close_expired_sockets(state.now());
             Box::pin(async { Ok(()) })
         },
+    },
+    Job {
+        name: "reconcile_payments",
+        schedule: EVERY_SECOND,
+        run: |state| Box::pin(reconciliation::reconcile_payments(state)),
     },
     Job {
         name: "draw_scheduled_rounds",
