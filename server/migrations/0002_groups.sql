@@ -19,8 +19,14 @@ CREATE TABLE groups (
     timezone TEXT NOT NULL,
     reject_reason TEXT,
     terms_version INTEGER NOT NULL DEFAULT 1,
-    created_at INTEGER NOT NULL
+    created_at INTEGER NOT NULL,
+    -- When the group last entered the review queue.
+    submitted_at INTEGER
 ) STRICT;
+
+CREATE INDEX discoverable_groups ON groups (id, cycle, share_amount, total_shares, search_name)
+    WHERE status = 'open' AND verified;
+CREATE INDEX groups_awaiting_review ON groups (submitted_at, id) WHERE status = 'pendingReview';
 
 CREATE TABLE memberships (
     id BLOB NOT NULL PRIMARY KEY,
@@ -30,9 +36,15 @@ CREATE TABLE memberships (
     -- A larger share count that awaits the organizer's approval.
     requested_shares INTEGER,
     status TEXT NOT NULL CHECK (status IN ('pending', 'active', 'removed', 'left')),
+    -- Set from a removal until the next approval, whatever the status is meanwhile.
+    was_removed INTEGER NOT NULL DEFAULT FALSE,
     accepted_terms_version INTEGER NOT NULL,
     joined_at INTEGER NOT NULL,
     UNIQUE (group_id, user_id)
 ) STRICT;
 
 CREATE INDEX memberships_by_user ON memberships (user_id, status, group_id);
+CREATE INDEX active_memberships ON memberships (group_id, shares, accepted_terms_version)
+    WHERE status = 'active';
+CREATE INDEX membership_requests ON memberships (group_id)
+    WHERE status = 'pending' OR requested_shares IS NOT NULL;

@@ -4,6 +4,7 @@ pub mod allocation;
 pub mod draw;
 pub mod due;
 mod enums;
+mod join_code;
 mod money;
 pub mod notification;
 pub mod one_time_code;
@@ -11,12 +12,15 @@ pub mod payment_deadlines;
 mod phone;
 mod receipt_number;
 pub mod schedule;
+pub mod search;
+pub mod terms;
 #[cfg(test)]
 mod test_inputs;
 pub mod text;
 mod timestamp;
 
 pub use enums::*;
+pub use join_code::JoinCode;
 pub use money::Santim;
 pub use phone::{PhoneError, PhoneNumber};
 pub use receipt_number::ReceiptNumber;

@@ -21,6 +21,7 @@ pub use self::request::RequestError;
 use crate::domain::PhoneError;
 use crate::domain::allocation::AllocationError;
 use crate::domain::one_time_code::OneTimeCodeError;
+use crate::domain::terms::TermsError;
 use crate::domain::text::TextError;
 
 pub type Result<T, E = ApiError> = std::result::Result<T, E>;
@@ -34,6 +35,7 @@ pub enum ApiError {
     Phone(#[from] PhoneError),
     OneTimeCode(#[from] OneTimeCodeError),
     Account(#[from] AccountError),
+    Terms(#[from] TermsError),
     Group(#[from] GroupError),
     Allocation(#[from] AllocationError),
     Payment(#[from] PaymentError),
@@ -62,9 +64,11 @@ impl ApiError {
     pub fn get_status_code(&self) -> StatusCode {
         match self {
             _ if self.get_retry_after_seconds().is_some() => StatusCode::TOO_MANY_REQUESTS,
-            Self::Text(_) | Self::Phone(_) | Self::OneTimeCode(_) | Self::Allocation(_) => {
-                StatusCode::UNPROCESSABLE_ENTITY
-            }
+            Self::Text(_)
+            | Self::Phone(_)
+            | Self::OneTimeCode(_)
+            | Self::Terms(_)
+            | Self::Allocation(_) => StatusCode::UNPROCESSABLE_ENTITY,
             Self::Request(error) => error.get_status_code(),
             Self::Account(error) => error.get_status_code(),
             Self::Group(error) => error.get_status_code(),

@@ -1,3 +1,8 @@
-//! Joining and leaving groups, and admitting members.
+//! Joining a group, and the changes to a membership before the start.
 
+pub mod management;
+pub mod members;
+pub mod queries;
 pub mod routes;
+pub(crate) mod rules;
+pub mod service;

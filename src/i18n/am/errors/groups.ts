@@ -1,4 +1,32 @@
 import type { groupsErrors as english } from '@/i18n/en/errors/groups';
 import type { Translation } from '@/i18n/types';
 
-export const groupsErrors: Translation<typeof english> = {};
+export const groupsErrors: Translation<typeof english> = {
+  share_amount_out_of_range: 'ከ{{minimumAmount}} እስከ {{maximumAmount}} ያለ መጠን ያስገቡ።',
+  total_shares_out_of_range: 'አንድ እቁብ ከ{{minimum}} እስከ {{maximum}} ድርሻዎች ይኖሩታል።',
+  max_shares_out_of_range: 'የአንድ አባል ገደብ ከ1 እስከ {{maximum}} መሆን አለበት።',
+  share_count_out_of_range: 'በዚህ እቁብ የአንድ አባል ገደብ {{maximum}} ድርሻ ነው።',
+  start_date_in_past: 'የመጀመሪያው ዕጣ ወደፊት መሆን አለበት። ቀኑን ወይም ሰዓቱን ወደፊት ያድርጉ።',
+  start_date_too_late: 'ከ{{latestDate}} ያላለፈ የመጀመሪያ ቀን ይምረጡ።',
+  join_code_not_found: 'በዚህ ኮድ ክፍት እቁብ አልተገኘም። ኮዱን ያረጋግጡ ወይም ሰብሳቢውን አዲስ ኮድ ይጠይቁ።',
+  own_group_review: 'የዚህ እቁብ ሰብሳቢ እርስዎ ስለሆኑ ሌላ ገምጋሚ መገምገም አለበት።',
+  group_not_draft: 'ይህ እቁብ ከእንግዲህ ረቂቅ አይደለም።',
+  group_not_in_review: 'ይህ እቁብ ከእንግዲህ ግምገማ እየጠበቀ አይደለም።',
+  group_not_open: 'ይህ እቁብ አሁን ክፍት አይደለም።',
+  group_not_editable: 'እቁብ ማስተካከል የሚቻለው ረቂቅ ወይም ክፍት ሲሆን ብቻ ነው።',
+  group_not_private: 'የመቀላቀያ ኮድ ያላቸው የግል እቁቦች ብቻ ናቸው።',
+  group_already_started: 'ይህ እቁብ ተጀምሯል።',
+  group_cancelled: 'ይህ እቁብ ተሰርዟል።',
+  start_date_passed: 'የመጀመሪያው ዕጣ ቀን አልፏል። አዲስ የመጀመሪያ ቀን ይምረጡ።',
+  group_not_full: 'መጀመሪያ ሁሉም ድርሻዎች መያዝ አለባቸው። የቀሩ ቦታዎች፦ {{availableShareCount}}።',
+  terms_not_accepted: 'መጀመሪያ ሁሉም አባላት አዲሱን ደንብ መቀበል አለባቸው። ያልተቀበሉ፦ {{memberCount}}።',
+  total_shares_below_held: 'አባላት {{minimum}} ድርሻዎችን ስለያዙ ጠቅላላው ከዚህ ማነስ አይችልም።',
+  max_shares_below_held: 'አንድ አባል {{minimum}} ድርሻዎችን ስለያዙ ገደቡ ከዚህ ማነስ አይችልም።',
+  terms_outdated: 'ሰብሳቢው ደንቡን አሁን ቀይረዋል። ከመቀጠልዎ በፊት እንደገና ያንብቡት።',
+  not_enough_shares: 'በቂ ቦታ የለም። የቀሩ ቦታዎች፦ {{availableShareCount}}።',
+  too_many_groups: 'በአንድ ጊዜ መሳተፍ የሚችሉት ቢበዛ በ{{maximum}} ያልተጠናቀቁ እቁቦች ነው።',
+  already_member: 'የዚህ እቁብ አባል ነዎት ወይም ለመቀላቀል ጠይቀዋል።',
+  request_not_pending: 'ይህ ጥያቄ መልስ አግኝቷል ወይም ተነስቷል።',
+  membership_not_active: 'ይህ አባልነት ተቋርጧል።',
+  organizer_cannot_leave: 'ሰብሳቢው መውጣት አይችሉም። በምትኩ እቁቡን ይሰርዙ።',
+};

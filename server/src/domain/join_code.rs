@@ -1,0 +1,43 @@
+use std::fmt;
+
+use rand::{CryptoRng, RngExt};
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use super::text::normalize_line;
+
+/// Digits and capital letters without the look-alikes 0, O, 1, I and L.
+const ALPHABET: &[u8] = b"23456789ABCDEFGHJKMNPQRSTUVWXYZ";
+const CODE_LENGTH: usize = 6;
+
+/// The six characters that admit a request to join a private group.
+#[derive(Debug, Clone, PartialEq, Eq, Serialize, sqlx::Type, ToSchema)]
+#[sqlx(transparent)]
+pub struct JoinCode(String);
+
+impl JoinCode {
+    pub fn generate(random: &mut impl CryptoRng) -> Self {
+        let characters =
+            (0..CODE_LENGTH).map(|_| char::from(ALPHABET[random.random_range(..ALPHABET.len())]));
+        Self(characters.collect())
+    }
+
+    /// Ignores case, spaces and hyphens, including the dashes that keyboards substitute for them.
+    pub fn parse(input: &str) -> Option<Self> {
+        let code = normalize_line(input)
+            .replace(
+                [' ', '-', '\u{2010}', '\u{2011}', '\u{2013}', '\u{2014}'],
+                "",
+            )
+            .to_ascii_uppercase();
+        let is_valid =
+            code.len() == CODE_LENGTH && code.bytes().all(|byte| ALPHABET.contains(&byte));
+        is_valid.then_some(Self(code))
+    }
+}
+
+impl fmt::Display for JoinCode {
+    fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
+        formatter.write_str(&self.0)
+    }
+}

@@ -1,0 +1,31 @@
+//! The form in which group names and search queries are compared.
+
+use super::text::normalize_line;
+
+/// The first and last letter of an Ethiopic series, and the first letter of its homophone.
+const HOMOPHONE_SERIES: [(char, char, char); 5] = [
+    ('ሐ', 'ሗ', 'ሀ'),
+    ('ኀ', 'ኇ', 'ሀ'),
+    ('ሠ', 'ሧ', 'ሰ'),
+    ('ዐ', 'ዖ', 'አ'),
+    ('ፀ', 'ፇ', 'ጸ'),
+];
+
+/// Folds case, whitespace and the Amharic letters that sound alike.
+pub fn fold_search_text(text: &str) -> String {
+    normalize_line(text)
+        .to_lowercase()
+        .chars()
+        .map(fold_homophone)
+        .collect()
+}
+
+fn fold_homophone(letter: char) -> char {
+    HOMOPHONE_SERIES
+        .into_iter()
+        .find_map(|(first, last, homophone)| {
+            let vowel_index = (first..=last).position(|candidate| candidate == letter)?;
+            (homophone..).nth(vowel_index)
+        })
+        .unwrap_or(letter)
+}

@@ -1,0 +1,56 @@
+use actix_web::http::header::{CONTENT_SECURITY_POLICY, ContentType};
+use actix_web::web::{Json, Path};
+use actix_web::{HttpResponse, get};
+use utoipa_actix_web::service_config::ServiceConfig;
+
+use crate::domain::JoinCode;
+use crate::errors::Result;
+use crate::groups::lookup::{self, GroupDetail};
+use crate::http::{CurrentUser, State};
+
+const PAGE_LAYOUT: &str = include_str!("../templates/layout.html");
+const INVITATION_CONTENT: &str = include_str!("../templates/invitation.html");
+const INVALID_LINK_CONTENT: &str = include_str!("../templates/invalid_link.html");
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .service(get_group_by_join_code)
+        .service(get_invitation_page);
+}
+
+/// Get the private group that has this join code. Case, spaces and hyphens are ignored.
+#[utoipa::path(operation_id = "getGroupByJoinCode", tag = "groups", responses((status = OK, body = GroupDetail)))]
+#[get("/join-codes/{code}")]
+async fn get_group_by_join_code(
+    state: State,
+    user: CurrentUser,
+    code: Path<String>,
+) -> Result<Json<GroupDetail>> {
+    lookup::get_group_by_join_code(&state, user.id, &code)
+        .await
+        .map(Json)
+}
+
+/// Get the public page of a shared link. It does not reveal whether the code belongs to a group.
+#[utoipa::path(operation_id = "getInvitationPage", tag = "groups", security(()), responses(
+    (status = OK, body = String, content_type = "text/html"),
+    (status = NOT_FOUND, description = "The code is malformed", body = String, content_type = "text/html"),
+))]
+#[get("/join/{code}")]
+async fn get_invitation_page(code: Path<String>) -> HttpResponse {
+    // A parsed code holds only letters and digits, so it needs no escaping.
+    let (mut response, content) = match JoinCode::parse(&code) {
+        Some(code) => (
+            HttpResponse::Ok(),
+            INVITATION_CONTENT.replace("{{code}}", &code.to_string()),
+        ),
+        None => (HttpResponse::NotFound(), INVALID_LINK_CONTENT.to_owned()),
+    };
+    response
+        .content_type(ContentType::html())
+        .insert_header((
+            CONTENT_SECURITY_POLICY,
+            "default-src 'none'; style-src 'unsafe-inline'",
+        ))
+        .body(PAGE_LAYOUT.replace("{{content}}", &content))
+}
