@@ -1,1 +1,6 @@
-export const recordsErrors = {} as const;
+export const recordsErrors = {
+  date_range_invalid: 'The first day must not be after the last day.',
+  statement_too_large:
+    'This period has more than {{maximumRowCount}} lines. Choose a shorter period.',
+  too_many_statements: 'You can make {{maximumCount}} statements a day. Please try again tomorrow.',
+} as const;
