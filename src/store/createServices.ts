@@ -3,6 +3,7 @@ import { focusManager, type QueryClient } from '@tanstack/react-query';
 import { type ApiClient, createApiClient } from '@/api/createApiClient';
 import { createConnectivityMonitor } from '@/api/createConnectivityMonitor';
 import { createQueryClient } from '@/api/createQueryClient';
+import { getHealth } from '@/api/generated/sdk.gen';
 import type { Adapters, Unsubscribe } from '@/platform/adapters';
 
 import { createSessionManager, type SessionManager } from './createSessionManager';
@@ -21,9 +22,7 @@ export interface Services extends ApiClient {
 export function createServices(apiBaseUrl: string, adapters: Adapters): Services {
   const store = createAppStore();
   const queryClient = createQueryClient();
-  const monitor = createConnectivityMonitor(adapters.connectivity, () =>
-    client.get({ url: '/health' }),
-  );
+  const monitor = createConnectivityMonitor(adapters.connectivity, () => getHealth({ client }));
   const { client, tokens } = createApiClient({
     baseUrl: apiBaseUrl,
     secureStorage: adapters.secureStorage,

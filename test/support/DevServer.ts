@@ -88,8 +88,12 @@ export class DevServer {
     await this.sendControl('POST', `/dev/provider/${providerRef}/fail`);
   }
 
-  getPushes(): Promise<LoggedPush[]> {
-    return this.sendControl('GET', '/dev/pushes');
+  async setProviderBehavior(behavior: 'accept' | 'refuse' | 'fail' | 'hang'): Promise<void> {
+    await this.sendControl('POST', '/dev/provider/behavior', { behavior });
+  }
+
+  async getPushes(): Promise<LoggedPush[]> {
+    return (await this.sendControl<{ items: LoggedPush[] }>('GET', '/dev/pushes')).items;
   }
 
   async getAuditViolations(): Promise<unknown[]> {

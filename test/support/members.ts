@@ -1,7 +1,7 @@
 import { isApiError } from '@/api/ApiError';
 import { createApiClient } from '@/api/createApiClient';
 import type { Client } from '@/api/generated/client';
-import { requestCode, verifyCode } from '@/api/generated/sdk.gen';
+import { requestCode, updateProfile, verifyCode } from '@/api/generated/sdk.gen';
 import type { SignIn } from '@/api/generated/types.gen';
 
 import { FakeStorage } from '../fakes/FakeStorage';
@@ -51,7 +51,7 @@ export async function createSession(
 /** Signs in an existing account, such as one from the demo data. */
 export async function signInAs(server: DevServer, phone: string): Promise<Member> {
   const { client, user } = await createSession(server, phone, 'Other phone');
-  return { id: user.id, phone, displayName: user.displayName ?? '', client };
+  return { id: user.id, phone, displayName: user.displayName, client };
 }
 
 export async function createMember(
@@ -59,7 +59,7 @@ export async function createMember(
   displayName = 'Selam Tesfaye',
 ): Promise<Member> {
   const member = await signInAs(server, createPhone());
-  await member.client.patch({ url: '/me', body: { displayName } });
+  await updateProfile({ client: member.client, body: { displayName } });
   return { ...member, displayName };
 }
 

@@ -1,0 +1,39 @@
+import { createPhone } from '../support/members';
+import { expect, test } from '../support/screenshots';
+
+test('first sign-in', async ({ page, server, openApp, capture }) => {
+  const phone = createPhone();
+  await openApp();
+  await page.getByLabel('Phone number').fill(phone);
+  await capture('welcome');
+
+  await page.getByRole('button', { name: 'Send my code' }).click();
+  await page.getByLabel('6-digit code').fill('482');
+  await capture('code');
+
+  await page.getByLabel('6-digit code').fill(await server.getLastCode(phone));
+  await page.getByLabel('Your name').fill('Selam Tesfaye');
+  await capture('profile');
+});
+
+test('refusals', async ({ page, server, openApp, capture }) => {
+  const phone = createPhone();
+  await openApp();
+  await page.getByLabel('Phone number').fill('0911');
+  await page.getByRole('button', { name: 'Send my code' }).click();
+  await capture('welcome-invalid');
+
+  await page.getByLabel('Phone number').fill(phone);
+  await page.getByRole('button', { name: 'Send my code' }).click();
+  await page.getByLabel('6-digit code').waitFor();
+  const incorrectCode = (await server.getLastCode(phone)) === '000000' ? '111111' : '000000';
+  for (const remainingCount of [4, 3, 2, 1]) {
+    await page.getByLabel('6-digit code').fill(incorrectCode);
+    await expect(page.getByText(`Tries left: ${remainingCount}`)).toBeVisible();
+  }
+  await capture('code-incorrect');
+
+  await page.getByLabel('6-digit code').fill(incorrectCode);
+  await expect(page.getByText('Too many wrong codes')).toBeVisible();
+  await capture('code-locked');
+});
