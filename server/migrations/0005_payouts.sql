@@ -42,7 +42,8 @@ CREATE TABLE payouts (
 
 CREATE INDEX payouts_by_user ON payouts (user_id, status, kind, amount);
 CREATE INDEX payouts_by_group ON payouts (group_id);
-CREATE INDEX payouts_awaiting_review ON payouts (created_at, id) WHERE status <> 'confirmed';
+CREATE INDEX payouts_awaiting_review ON payouts (created_at, id, kind, status, hold_reason, amount)
+    WHERE status <> 'confirmed';
 CREATE INDEX payouts_by_account ON payouts (account_sequence_number)
     WHERE account_sequence_number IS NOT NULL;
 CREATE UNIQUE INDEX payouts_by_transfer_reference

@@ -11,6 +11,7 @@ pub mod one_time_code;
 pub mod payment_deadlines;
 mod phone;
 mod receipt_number;
+pub mod reminder;
 pub mod schedule;
 pub mod search;
 pub mod terms;

@@ -5,7 +5,9 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{PayoutKind, Santim};
+use super::{PayoutKind, Santim, define_text_enum};
+
+define_text_enum! { NotificationType { Reminder, DrawResult, PaymentResult, GroupUpdate } }
 
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(tag = "kind", rename_all = "camelCase")]
@@ -71,6 +73,21 @@ pub enum NotificationBody {
         group_id: Uuid,
         group_name: String,
     },
+}
+
+impl NotificationBody {
+    pub fn get_type(&self) -> NotificationType {
+        match self {
+            Self::DuesUpcoming { .. } | Self::DuesOverdue { .. } => NotificationType::Reminder,
+            Self::DrawWon { .. } | Self::RoundDrawn { .. } => NotificationType::DrawResult,
+            Self::PaymentConfirmed { .. }
+            | Self::PaymentFailed { .. }
+            | Self::PaymentExpired { .. }
+            | Self::PayoutUpdated { .. }
+            | Self::PayoutAccountChanged => NotificationType::PaymentResult,
+            Self::GroupUpdated { .. } => NotificationType::GroupUpdate,
+        }
+    }
 }
 
 #[derive(Debug, Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema)]

@@ -7,6 +7,7 @@ use futures_util::future::BoxFuture;
 pub use self::scheduler::Scheduler;
 use crate::auth;
 use crate::errors::Result;
+use crate::notifications::{push, reminders};
 use crate::payments::reconciliation;
 use crate::rounds::{announcements, draws};
 use crate::state::AppState;
@@ -46,6 +47,16 @@ pub const JOBS: &[Job] = &[
         name: "announce_drawn_rounds",
         schedule: EVERY_SECOND,
         run: |state| Box::pin(announcements::announce_drawn_rounds(state)),
+    },
+    Job {
+        name: "send_reminders",
+        schedule: EVERY_MINUTE,
+        run: |state| Box::pin(reminders::send_reminders(state)),
+    },
+    Job {
+        name: "deliver_pushes",
+        schedule: EVERY_SECOND,
+        run: |state| Box::pin(push::deliver_pushes(state)),
     },
     Job {
         name: "delete_lapsed_credentials",
