@@ -9,6 +9,7 @@ use serde_json::json;
 use tempfile::TempDir;
 use url::Url;
 use zur::accounts::profile::set_role;
+use zur::audit::audit_ledger;
 use zur::auth::sessions::open_session;
 use zur::domain::{Language, PhoneNumber, Role, Timestamp};
 use zur::gateways::Gateways;
@@ -118,6 +119,12 @@ impl TestApp {
     pub async fn set_time_and_run_jobs(&self, now: &str) {
         self.clock.set_time(parse_time(now));
         self.run_jobs().await;
+    }
+
+    /// Ends every money test.
+    pub async fn assert_ledger_is_clean(&self) {
+        let violations = audit_ledger(&self.state.database.readers).await.unwrap();
+        assert!(violations.is_empty(), "{violations:?}");
     }
 
     /// Creates an account on a new number.
