@@ -31,6 +31,22 @@ interface ScreenshotFixtures {
   capture(name: string, options?: CaptureOptions): Promise<void>;
 }
 
+/** Gives every caller the same list for a query, so that `setColorScheme` can reach its listeners. */
+function shareMediaQueryLists(): void {
+  const matchMedia = window.matchMedia.bind(window);
+  const lists: Record<string, MediaQueryList> = {};
+  window.matchMedia = (query) => (lists[query] ??= matchMedia(query));
+}
+
+async function setColorScheme(page: Page, isDark: boolean): Promise<void> {
+  await page.emulateMedia({ colorScheme: isDark ? 'dark' : 'light' });
+  // Chromium drops its own change event when a render reads `matches` before the next frame.
+  await page.evaluate((matches) => {
+    const event = new MediaQueryListEvent('change', { matches });
+    window.matchMedia('(prefers-color-scheme: dark)').dispatchEvent(event);
+  }, isDark);
+}
+
 async function scrollListsToEnd(page: Page): Promise<void> {
   await page.evaluate(() => {
     for (const element of document.querySelectorAll('div')) {
@@ -64,11 +80,12 @@ export const test = previewTest.extend<ScreenshotFixtures>({
     async function applyVariant({ language, phone, isDark }: Variant): Promise<void> {
       await page.setViewportSize({ width: phone.width, height: phone.height });
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
-      await page.emulateMedia({ colorScheme: isDark ? 'dark' : 'light' });
+      await setColorScheme(page, isDark);
       await page.evaluate((code) => window.zur?.changeLanguage(code), language);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
     }
 
+    await page.addInitScript(shareMediaQueryLists);
     await applyVariant(DEFAULT_VARIANT);
     await provide(async (name, { isScrolledToEnd = false } = {}) => {
       const images: Buffer[] = [];

@@ -44,7 +44,7 @@ export function BrandLayout({ title, message, children }: BrandLayoutProps): Rea
           {markSize >= MINIMUM_MARK_SIZE && <NamedMark size={markSize} />}
           <Stack
             gap="xs"
-            style={textHeight > heroHeight && styles.invisible}
+            style={[styles.text, textHeight > heroHeight && styles.invisible]}
             onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}
           >
             <Text
@@ -97,6 +97,7 @@ const useStyles = createStyles(({ colors }) => ({
   brand: { flex: 1, paddingHorizontal: spacing.lg, overflow: 'hidden' },
   languageSwitch: { width: 190, alignSelf: 'flex-end' },
   hero: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  text: { maxWidth: 320, paddingBottom: spacing.md },
   invisible: { opacity: 0 },
   panel: { flexGrow: 0 },
   panelContent: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xl },

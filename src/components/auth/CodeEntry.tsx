@@ -33,12 +33,14 @@ export function CodeEntry({ entry }: { entry: CodeEntryState }): ReactElement {
   if (entry.unlockAt) return <LockoutCard unlockAt={entry.unlockAt} />;
   return (
     <Stack>
-      <Text color="muted">
-        {t('auth.code.sentTo', { phone: formatPhone(entry.phone).replaceAll(' ', '\u00a0') })}
-      </Text>
+      <Stack gap="none">
+        <Text color="muted">{t('auth.code.sentTo')}</Text>
+        <Text variant="title">{formatPhone(entry.phone)}</Text>
+      </Stack>
       <CodeInput
         label={t('auth.code.label')}
         isLabelHidden
+        hint={t('auth.code.lifetime')}
         autoFocus
         value={entry.code}
         onChangeText={entry.changeCode}

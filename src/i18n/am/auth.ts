@@ -14,7 +14,8 @@ export const auth: Translation<typeof english> = {
   code: {
     title: 'ኮድዎን ያስገቡ',
     label: 'ባለ 6 አሃዝ ኮድ',
-    sentTo: 'ባለ 6 አሃዝ ኮድ ወደ {{phone}} ልከናል። ለ5 ደቂቃ ያገለግላል።',
+    sentTo: 'ባለ 6 አሃዝ ኮድ ወደዚህ ቁጥር ልከናል',
+    lifetime: 'ለ5 ደቂቃ ያገለግላል። ለማንም አይስጡ።',
     paste: 'ይለጥፉ',
     resend: 'አዲስ ኮድ ይላክ',
     resendIn: 'አዲስ ኮድ በ{{time}}',
@@ -23,7 +24,7 @@ export const auth: Translation<typeof english> = {
     lockedUntil: 'መለያዎን ለመጠበቅ ይህ ቁጥር እስከ {{time}} ድረስ ተቆልፏል።',
   },
   profile: {
-    title: 'እንኳን ወደ ዙር በደህና መጡ',
+    title: 'እንኳን ደህና መጡ',
     subtitle: 'ማን እንበልዎ?',
     nameLabel: 'ስምዎ',
     nameHint: 'የእቁቦችዎ አባላት ይህን ስም ያያሉ።',

@@ -11,7 +11,8 @@ export const auth = {
   code: {
     title: 'Enter your code',
     label: '6-digit code',
-    sentTo: 'We texted a 6-digit code to {{phone}}. It works for 5 minutes.',
+    sentTo: 'We texted a 6-digit code to',
+    lifetime: 'It works for 5 minutes. Never share it.',
     paste: 'Paste',
     resend: 'Send a new code',
     resendIn: 'New code in {{time}}',

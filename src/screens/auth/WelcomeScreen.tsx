@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { BrandLayout } from '@/components/auth/BrandLayout';
 import { Banner, Button, Text, TextField } from '@/components/ui';
 import { useRequestCode } from '@/hooks/auth/useRequestCode';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useAppSelector } from '@/store/store';
+import { typography } from '@/theme';
 import type { RootScreenProps } from '@/types/navigation';
 import { COUNTRY_PREFIX, formatPhone, parsePhone } from '@/utils/phone';
 
@@ -46,6 +48,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
         label={t('auth.welcome.phoneLabel')}
         prefix={COUNTRY_PREFIX}
         placeholder={t('auth.welcome.phonePlaceholder')}
+        style={styles.phoneInput}
         inputMode="tel"
         autoComplete="tel"
         value={phoneText}
@@ -64,3 +67,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
     </BrandLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  phoneInput: { fontFamily: typography.heading.fontFamily, fontSize: typography.heading.fontSize },
+});
