@@ -261,3 +261,48 @@ impl SocketIndex {
         self.0.get(key).into_iter().flatten().copied().collect()
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    const GROUP_ID: Uuid = Uuid::from_u128(1);
+    const EVENT: SocketEvent = SocketEvent::GroupStarted { group_id: GROUP_ID };
+
+    fn subscribe_to_group(hub: &Hub) -> Subscription {
+        let subscription = hub.register_socket(SocketOwner {
+            user_id: Uuid::nil(),
+            session_id: Uuid::nil(),
+            token_expires_at: Timestamp::from_unix_milliseconds(0),
+        });
+        assert!(subscription.join_group(GROUP_ID));
+        subscription
+    }
+
+    #[test]
+    fn full_queue_closes_only_the_slow_socket() {
+        let hub = Hub::default();
+        let mut slow_subscription = subscribe_to_group(&hub);
+        let mut fast_subscription = subscribe_to_group(&hub);
+
+        for _ in 0..=EVENT_QUEUE_CAPACITY {
+            hub.publish_to_group(GROUP_ID, &EVENT);
+            assert!(fast_subscription.events.try_recv().is_ok());
+        }
+
+        let cause = slow_subscription.close_signal.try_recv();
+        assert_eq!(cause, Ok(CloseCause::Unresponsive));
+    }
+
+    #[test]
+    fn dropped_subscription_leaves_no_entry() {
+        let hub = Hub::default();
+
+        drop(subscribe_to_group(&hub));
+
+        let registry = hub.lock_registry();
+        assert!(registry.sockets.is_empty());
+        assert!(registry.sockets_by_user.0.is_empty());
+        assert!(registry.sockets_by_group.0.is_empty());
+    }
+}

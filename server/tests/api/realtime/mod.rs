@@ -1,0 +1,5 @@
+mod connections;
+mod events;
+mod socket;
+
+pub use socket::TestSocket;
