@@ -1,43 +1,32 @@
-//! Demo data, built through the services.
+//! Demo data. It replays several months through the services, on a clock that starts in the past.
 
-use zur::accounts::profile::{set_role, update_profile};
-use zur::accounts::queries::ProfileChanges;
-use zur::auth::sessions::open_session;
-use zur::domain::{Language, PhoneNumber, Role};
+mod accounts;
+mod groups;
+mod history;
+mod replay;
+
 use zur::state::AppState;
 use zur_test_support::{AdjustableClock, FakeProvider};
 
-pub struct TestLogin {
-    pub phone: &'static str,
-    pub description: &'static str,
-}
+pub use self::accounts::TEST_LOGINS;
+use self::replay::Replay;
 
-pub const TEST_LOGINS: &[TestLogin] = &[
-    TestLogin {
-        phone: "0911000001",
-        description: "Member",
-    },
-    TestLogin {
-        phone: "0911000003",
-        description: "Reviewer",
-    },
-];
-
+/// Every date is relative to the time of `clock`, which is set back to it at the end.
 pub async fn create_demo_data(
     state: &AppState,
-    _clock: &AdjustableClock,
-    _provider: &FakeProvider,
+    clock: &AdjustableClock,
+    provider: &FakeProvider,
 ) -> anyhow::Result<()> {
-    for login in TEST_LOGINS {
-        let phone = PhoneNumber::parse(login.phone)?;
-        let session = open_session(state, phone, "Demo".to_owned(), Language::En).await?;
-        let changes = ProfileChanges {
-            display_name: Some(login.description.to_owned()),
-            ..ProfileChanges::default()
-        };
-        update_profile(state, session.user_id, changes).await?;
+    let now = state.now();
+    let plans = groups::build_group_plans(now);
+    let steps = history::build_history(&plans, now);
+
+    clock.set_time(steps[0].0);
+    let mut replay = Replay::new(state, provider, accounts::create_accounts(state).await?);
+    for (time, step) in steps {
+        clock.set_time(time);
+        replay.run_step(step).await?;
     }
-    let reviewer_phone = PhoneNumber::parse(TEST_LOGINS[1].phone)?;
-    set_role(&state.database, reviewer_phone, Role::Reviewer).await?;
+    clock.set_time(now);
     Ok(())
 }
