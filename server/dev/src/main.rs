@@ -78,7 +78,10 @@ async fn main() -> anyhow::Result<()> {
     if saved_state.has_demo_data {
         println!("Test logins:");
         for login in demo::TEST_LOGINS {
-            println!("  {}  {}: {}", login.phone, login.display_name, login.description);
+            println!(
+                "  {}  {}: {}",
+                login.phone, login.display_name, login.description
+            );
         }
     }
     println!("Any Ethiopian mobile number can sign in. Its code is printed here.");

@@ -11,7 +11,7 @@ use super::events::{SocketCommand, SocketEvent};
 use super::hub::{CloseCause, Subscription};
 use super::queries;
 use crate::http::State;
-use crate::rounds::queries::{find_next_draw, is_share_holder};
+use crate::rounds::queries::find_next_draw;
 
 /// Shorter than the idle timeouts of carriers' NAT gateways.
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(25);
@@ -109,7 +109,7 @@ impl Connection {
     async fn join_channel(&mut self, channel: String) -> Result<()> {
         let group_id = parse_channel(&channel)?;
         let readers = &self.state.database.readers;
-        let is_joined = is_share_holder(readers, group_id, self.user_id).await?
+        let is_joined = queries::is_share_holder(readers, group_id, self.user_id).await?
             && self.subscription.join_group(group_id);
         if !is_joined {
             return self.send_event(&SocketEvent::JoinRefused { channel }).await;

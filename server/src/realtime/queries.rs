@@ -13,3 +13,19 @@ pub async fn list_active_group_ids(
     .fetch_all(executor)
     .await
 }
+
+/// Shares exist from the start of a group and never change owner, so the answer cannot turn false.
+pub async fn is_share_holder(
+    executor: impl SqliteExecutor<'_>,
+    group_id: Uuid,
+    user_id: Uuid,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT 1 FROM shares WHERE group_id = ? AND user_id = ?)
+               AS "is_share_holder!: bool""#,
+        group_id,
+        user_id
+    )
+    .fetch_one(executor)
+    .await
+}

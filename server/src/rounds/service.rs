@@ -5,6 +5,7 @@ use uuid::Uuid;
 use super::queries::{self, Round, RoundPayout, Share};
 use crate::domain::{Santim, Timestamp};
 use crate::errors::{RequestError, Result};
+use crate::groups::access::require_member;
 use crate::http::{Page, PageQuery};
 use crate::state::AppState;
 
@@ -31,9 +32,7 @@ pub async fn list_rounds(
     let now = state.now();
 
     let mut snapshot = state.database.readers.begin().await?;
-    if !queries::is_share_holder(&mut *snapshot, group_id, user_id).await? {
-        return Err(RequestError::NotFound.into());
-    }
+    require_member(&mut *snapshot, group_id, user_id).await?;
     let rounds = queries::list_rounds(&mut snapshot, group_id, after_number, limit, now).await?;
     let Page { items, next_cursor } = page_query.build_page(rounds, |round| round.number);
     Ok(RoundList {
@@ -76,9 +75,7 @@ pub async fn get_round(state: &AppState, user_id: Uuid, round_id: Uuid) -> Resul
     let context = queries::find_round_context(&mut snapshot, round_id).await?;
     let context = context.ok_or(RequestError::NotFound)?;
     let group_id = context.group_id;
-    if !queries::is_share_holder(&mut *snapshot, group_id, user_id).await? {
-        return Err(RequestError::NotFound.into());
-    }
+    require_member(&mut *snapshot, group_id, user_id).await?;
 
     let mut rounds =
         queries::list_rounds(&mut snapshot, group_id, context.number - 1, 1, now).await?;

@@ -17,7 +17,9 @@ const LIVE_DRAW_DELAY: TimeDelta = TimeDelta::minutes(6);
 #[derive(Clone, Copy, PartialEq)]
 pub enum Stage {
     AwaitingReview,
-    Rejected { reason: &'static str },
+    Rejected {
+        reason: &'static str,
+    },
     /// Verified if it is public.
     Open,
     Started,

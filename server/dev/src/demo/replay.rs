@@ -164,7 +164,11 @@ impl<'server> Replay<'server> {
         let request = PaymentRequest {
             scope: PaymentScope {
                 amount: Some(plan.amount),
-                group_ids: Some(group_names.map(|name| self.groups_by_name[name].id).collect()),
+                group_ids: Some(
+                    group_names
+                        .map(|name| self.groups_by_name[name].id)
+                        .collect(),
+                ),
                 ..PaymentScope::default()
             },
             preview_hash: None,

@@ -98,7 +98,7 @@ async fn only_the_winner_sees_the_payout() {
 }
 
 #[tokio::test]
-async fn rounds_are_not_found_for_outsiders_and_reviewers() {
+async fn rounds_are_refused_to_outsiders_and_reviewers() {
     let setup = TwoShareGroup::create().await;
     let outsider = setup.app.create_member("Abel Kebede").await;
     let reviewer = setup.app.create_reviewer("Hana Girma").await;
@@ -107,10 +107,9 @@ async fn rounds_are_not_found_for_outsiders_and_reviewers() {
         format!("/rounds/{}", get_string(&setup.rounds[0], "id")),
     ];
 
-    for user in [outsider, reviewer] {
-        for path in &paths {
-            user.get(path).await.expect_problem(404, "not_found");
-        }
+    for path in &paths {
+        outsider.get(path).await.expect_problem(404, "not_found");
+        reviewer.get(path).await.expect_problem(403, "forbidden");
     }
 }
 
