@@ -28,6 +28,7 @@ pub enum Step {
     /// The payments run concurrently, so that they share commits.
     Pay(BTreeMap<DisplayName, PaymentPlan>),
     DrawRounds,
+    ReadNotifications,
     ConfirmPayout {
         group_name: &'static str,
         round_number: u32,
@@ -122,7 +123,7 @@ fn build_draw_steps(plan: &GroupPlan, now: Timestamp) -> Vec<(Timestamp, Step)> 
     steps
 }
 
-fn build_recent_steps(now: Timestamp) -> [(Timestamp, Step); 3] {
+fn build_recent_steps(now: Timestamp) -> [(Timestamp, Step); 4] {
     let declined_payment = PaymentPlan {
         amount: Santim::from_birr(500),
         group_names: vec![WEEKLY_GROUP],
@@ -141,6 +142,7 @@ fn build_recent_steps(now: Timestamp) -> [(Timestamp, Step); 3] {
     };
     let build_step = |payment| Step::Pay(BTreeMap::from([(MEMBER, payment)]));
     [
+        (now - TimeDelta::hours(27), Step::ReadNotifications),
         (now - TimeDelta::hours(26), build_step(declined_payment)),
         (now - TimeDelta::hours(2), build_step(partial_payment)),
         (now - TimeDelta::hours(1), hold),

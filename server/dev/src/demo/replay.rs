@@ -13,6 +13,7 @@ use zur::groups::start::start_group;
 use zur::http::PageQuery;
 use zur::memberships::management::approve_request;
 use zur::memberships::service::{JoinRequest, join_group};
+use zur::notifications::inbox::mark_all_read;
 use zur::payments::creation::{PaymentRequest, create_payment};
 use zur::payments::preview::PaymentScope;
 use zur::payouts::review::{claim_payout, confirm_payout, hold_payout};
@@ -69,6 +70,10 @@ impl<'server> Replay<'server> {
             Step::DrawRounds => {
                 draw_scheduled_rounds(self.state).await?;
                 announce_drawn_rounds(self.state).await?;
+            }
+            Step::ReadNotifications => {
+                let user_ids = self.user_ids.values();
+                try_join_all(user_ids.map(|user_id| mark_all_read(self.state, *user_id))).await?;
             }
             Step::ConfirmPayout {
                 group_name,

@@ -1,10 +1,7 @@
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 
-use super::{
-    TwoShareGroup, assert_ledger_is_consistent, get_round, list_rounds, replace_seeds,
-    run_jobs_at_draw_time,
-};
+use super::{TwoShareGroup, get_round, list_rounds, replace_seeds, run_jobs_at_draw_time};
 use crate::helpers::{Member, TestApp, get_string};
 
 #[tokio::test]
@@ -16,7 +13,7 @@ async fn overdue_due_is_settled_from_the_payout() {
     let amounts = get_payout_amounts(&setup.member, &setup.rounds[1]).await;
     assert_eq!(amounts, json!({ "net": 50_000, "deducted": 50_000 }));
     assert_eq!(sum_balances(&setup.member).await, 50_000);
-    assert_ledger_is_consistent(&setup.app).await;
+    setup.app.assert_ledger_is_clean().await;
 }
 
 #[tokio::test]
@@ -33,7 +30,7 @@ async fn only_the_balance_of_a_partly_paid_due_is_deducted() {
 
     let amounts = get_payout_amounts(&setup.member, &setup.rounds[1]).await;
     assert_eq!(amounts, json!({ "net": 70_000, "deducted": 30_000 }));
-    assert_ledger_is_consistent(app).await;
+    app.assert_ledger_is_clean().await;
 }
 
 #[tokio::test]
@@ -45,7 +42,7 @@ async fn downtime_does_not_deduct_dues_that_turned_overdue_after_the_draw_time()
 
     let amounts = get_payout_amounts(&setup.organizer, &setup.rounds[0]).await;
     assert_eq!(amounts, json!({ "net": 100_000, "deducted": 0 }));
-    assert_ledger_is_consistent(&setup.app).await;
+    setup.app.assert_ledger_is_clean().await;
 }
 
 #[tokio::test]
@@ -62,7 +59,7 @@ async fn pot_never_settles_dues_of_another_group() {
     let amounts = get_payout_amounts(&setup.member, &later_rounds[0]).await;
     assert_eq!(amounts, json!({ "net": 100_000, "deducted": 0 }));
     assert_eq!(setup.member.list_dues().await[0]["status"], "overdue");
-    assert_ledger_is_consistent(&setup.app).await;
+    setup.app.assert_ledger_is_clean().await;
 }
 
 #[tokio::test]
@@ -81,7 +78,7 @@ async fn deductions_above_the_pot_give_a_zero_payout_and_leave_the_rest_owed() {
     let amounts = get_payout_amounts(&debtor, &rounds[2]).await;
     assert_eq!(amounts, json!({ "net": 0, "deducted": 250_000 }));
     assert_eq!(sum_balances(&debtor).await, 750_000 - 250_000);
-    assert_ledger_is_consistent(&app).await;
+    app.assert_ledger_is_clean().await;
 }
 
 #[tokio::test]
@@ -100,7 +97,7 @@ async fn payment_confirmed_after_a_deduction_of_the_same_due_loses_no_santim() {
     let amounts = get_payout_amounts(member, &setup.rounds[1]).await;
     assert_eq!(amounts, json!({ "net": 50_000, "deducted": 50_000 }));
     assert_eq!(sum_balances(member).await, 0);
-    assert_ledger_is_consistent(app).await;
+    app.assert_ledger_is_clean().await;
 }
 
 async fn create_group_where_member_wins_round_2() -> TwoShareGroup {

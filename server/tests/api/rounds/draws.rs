@@ -5,10 +5,7 @@ use serde_json::{Value, json};
 use zur::domain::draw::{hash_seed, select_winner};
 use zur::rounds::draws::draw_scheduled_rounds;
 
-use super::{
-    TwoShareGroup, assert_ledger_is_consistent, get_round, list_rounds, replace_seeds,
-    run_jobs_at_draw_time,
-};
+use super::{TwoShareGroup, get_round, list_rounds, replace_seeds, run_jobs_at_draw_time};
 use crate::helpers::{Member, TestApp, get_string, parse_time};
 
 #[tokio::test]
@@ -131,7 +128,7 @@ async fn every_share_of_a_100_share_group_wins_once() {
     }
 
     assert_eq!(count_distinct_winners(&member, &group).await, 100);
-    assert_ledger_is_consistent(&app).await;
+    app.assert_ledger_is_clean().await;
 }
 
 #[tokio::test]
@@ -147,7 +144,7 @@ async fn every_share_wins_once_after_downtime_of_ten_rounds() {
 
     run_jobs_at_draw_time(&app, &rounds[99]).await;
     assert_eq!(count_distinct_winners(&member, &group).await, 100);
-    assert_ledger_is_consistent(&app).await;
+    app.assert_ledger_is_clean().await;
 }
 
 #[tokio::test]
@@ -161,7 +158,7 @@ async fn every_share_wins_once_when_two_draw_jobs_overlap() {
 
     let member = app.sign_in(&member.phone).await;
     assert_eq!(count_distinct_winners(&member, &group).await, 100);
-    assert_ledger_is_consistent(&app).await;
+    app.assert_ledger_is_clean().await;
 }
 
 #[tokio::test]
@@ -174,7 +171,7 @@ async fn failing_round_blocks_no_other_group() {
 
     assert_eq!(count_distinct_winners(&setup.member, &setup.group).await, 0);
     assert_eq!(count_distinct_winners(&member, &other_group).await, 2);
-    assert_ledger_is_consistent(&setup.app).await;
+    setup.app.assert_ledger_is_clean().await;
 }
 
 #[tokio::test]
@@ -188,7 +185,7 @@ async fn later_rounds_wait_until_the_failing_round_is_drawn() {
     setup.app.run_jobs().await;
 
     assert_eq!(count_distinct_winners(&setup.member, &setup.group).await, 2);
-    assert_ledger_is_consistent(&setup.app).await;
+    setup.app.assert_ledger_is_clean().await;
 }
 
 /// Fails the draw after its winner is recorded, so the transaction has something to roll back.
