@@ -4,10 +4,10 @@ import { errors } from './en/errors';
 interface Schema {
   $ref?: string;
   oneOf?: Schema[];
-  properties?: Record<string, { enum?: string[] }>;
+  properties?: { code?: { enum?: string[] } };
 }
 
-const schemas = openapi.components.schemas as Record<string, Schema>;
+const schemas = openapi.components.schemas as unknown as Record<string, Schema>;
 
 /** Returns each error code under `schema`, with the names of its parameters. */
 function collectErrorCodes(schema: Schema | undefined): [code: string, parameterNames: string[]][] {

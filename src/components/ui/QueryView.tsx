@@ -24,6 +24,46 @@ interface QueryViewProps<Data> {
   isInline?: boolean;
 }
 
+/** Says that a query's cached data may be out of date, and why. */
+export function QueryNotice({
+  query,
+  isInline,
+}: Pick<QueryViewProps<unknown>, 'query' | 'isInline'>): ReactElement {
+  return (
+    <OfflineNotice
+      updatedAt={query.dataUpdatedAt}
+      onRetry={query.error ? () => void query.refetch() : undefined}
+      isInline={isInline}
+    />
+  );
+}
+
+/** Stands in for a query that has no data: the offline state, the error or the skeleton. */
+export function QueryPlaceholder({
+  query,
+  skeleton,
+}: Pick<QueryViewProps<unknown>, 'query' | 'skeleton'>): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title={t('common.offline.title')}
+        message={t('common.offline.message')}
+      />
+    );
+  }
+  if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  return (
+    <Stack accessible aria-busy aria-label={t('common.loading')}>
+      {skeleton}
+    </Stack>
+  );
+}
+
 /** Shows a query's skeleton, offline state, error or content. Cached content is never hidden. */
 export function QueryView<Data>({
   query,
@@ -31,44 +71,15 @@ export function QueryView<Data>({
   children,
   isInline = false,
 }: QueryViewProps<Data>): ReactElement {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-
-  function refetchQuery(): void {
-    void query.refetch();
+  if (query.data === undefined) {
+    const placeholder = <QueryPlaceholder query={query} skeleton={skeleton} />;
+    return isInline ? placeholder : <ScrollBody>{placeholder}</ScrollBody>;
   }
 
-  if (query.data !== undefined) {
-    return (
-      <>
-        <OfflineNotice
-          updatedAt={query.dataUpdatedAt}
-          onRetry={query.error ? refetchQuery : undefined}
-          isInline={isInline}
-        />
-        {children(query.data)}
-      </>
-    );
-  }
-
-  function renderPlaceholder(): ReactElement {
-    if (!isOnline) {
-      return (
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="neutral"
-          title={t('common.offline.title')}
-          message={t('common.offline.message')}
-        />
-      );
-    }
-    if (query.error) return <ErrorState error={query.error} onRetry={refetchQuery} />;
-    return (
-      <Stack accessible aria-busy aria-label={t('common.loading')}>
-        {skeleton}
-      </Stack>
-    );
-  }
-
-  return isInline ? renderPlaceholder() : <ScrollBody>{renderPlaceholder()}</ScrollBody>;
+  return (
+    <>
+      <QueryNotice query={query} isInline={isInline} />
+      {children(query.data)}
+    </>
+  );
 }

@@ -6,6 +6,7 @@ export const common: Translation<typeof english> = {
   birr: 'ብር',
   money: '{{amount}} ብር',
   you: 'እርስዎ',
+  formerMember: 'የቀድሞ አባል',
   actions: {
     apply: 'ይተግብሩ',
     back: 'ይመለሱ',

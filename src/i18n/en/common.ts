@@ -3,6 +3,7 @@ export const common = {
   birr: 'birr',
   money: '{{amount}} birr',
   you: 'You',
+  formerMember: 'Former member',
   actions: {
     apply: 'Apply',
     back: 'Back',

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Group } from '@/api/generated/types.gen';
+import { VerifiedBadge } from '@/components/groups/GroupStatusBadge';
+import { Card, Row, Stack, Text, Tile } from '@/components/ui';
+import { formatMemberName, getInitials } from '@/utils/text';
+
+export function AboutCard({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const organizerName = formatMemberName(t, group.organizerName);
+
+  return (
+    <Card>
+      <Row>
+        <Tile label={getInitials(organizerName, 2)} isRound />
+        <Stack gap="none" isFlexible>
+          <Text variant="label">{organizerName}</Text>
+          <Text variant="caption" color="muted">
+            {t('groups.member.organizer')}
+          </Text>
+        </Stack>
+        {group.verified && <VerifiedBadge />}
+      </Row>
+      {group.description ? <Text>{group.description}</Text> : null}
+    </Card>
+  );
+}
