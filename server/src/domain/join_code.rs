@@ -41,3 +41,28 @@ impl fmt::Display for JoinCode {
         formatter.write_str(&self.0)
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use rand::SeedableRng;
+    use rand::rngs::StdRng;
+
+    use super::*;
+
+    #[test]
+    fn generated_codes_have_no_look_alike_characters() {
+        let mut random = StdRng::seed_from_u64(1);
+
+        for _ in 0..1_000 {
+            let code = JoinCode::generate(&mut random).to_string();
+            assert!(!code.contains(['0', 'O', '1', 'I', 'L']), "{code}");
+        }
+    }
+
+    #[test]
+    fn pasted_code_loses_its_direction_marks_and_dashes() {
+        let code = JoinCode::parse("\u{202A}k7q \u{2013} 2mx\u{202C}\n");
+
+        assert_eq!(code, Some(JoinCode("K7Q2MX".to_owned())));
+    }
+}

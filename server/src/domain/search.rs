@@ -29,3 +29,28 @@ fn fold_homophone(letter: char) -> char {
         })
         .unwrap_or(letter)
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn each_series_folds_vowel_by_vowel() {
+        let cases = [
+            ("ሐሑሒሓሔሕሖ", "ሀሁሂሃሄህሆ"),
+            ("ኀኁኂኃኄኅኆ", "ሀሁሂሃሄህሆ"),
+            ("ሠሡሢሣሤሥሦሧ", "ሰሱሲሳሴስሶሷ"),
+            ("ዐዑዒዓዔዕዖ", "አኡኢኣኤእኦ"),
+            ("ፀፁፂፃፄፅፆ", "ጸጹጺጻጼጽጾ"),
+        ];
+
+        for (input, expected) in cases {
+            assert_eq!(fold_search_text(input), expected);
+        }
+    }
+
+    #[test]
+    fn other_ethiopic_letters_are_unchanged() {
+        assert_eq!(fold_search_text("የመርካቶ ነጋዴዎች"), "የመርካቶ ነጋዴዎች");
+    }
+}

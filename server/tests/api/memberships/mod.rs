@@ -1,0 +1,4 @@
+mod joining;
+mod management;
+mod member_list;
+mod share_counts;
