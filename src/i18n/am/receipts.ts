@@ -1,4 +1,38 @@
 import type { receipts as english } from '@/i18n/en/receipts';
 import type { Translation } from '@/i18n/types';
 
-export const receipts: Translation<typeof english> = {};
+export const receipts: Translation<typeof english> = {
+  title: 'ደረሰኝ',
+  titles: {
+    payment: 'የክፍያ ደረሰኝ',
+    payout: 'የወሰዱት እቁብ ደረሰኝ',
+    refund: 'የተመላሽ ገንዘብ ደረሰኝ',
+    statement: 'የሂሳብ መግለጫ',
+  },
+  headlines: { payment: 'የተከፈለ መጠን', payout: 'የተቀበሉት መጠን', refund: 'የተመለሰ መጠን' },
+  confirmed: 'የተረጋገጠ',
+  member: 'አባል',
+  date: 'ቀን',
+  draw: 'ዕጣ',
+  providerReference: 'የክፍያ አቅራቢ ማጣቀሻ',
+  transferReference: 'የዝውውር ማጣቀሻ',
+  splitHeading: 'እንዴት እንደተከፋፈለ',
+  potHeading: 'ከእቁቡ ገንዘብ የደረሰዎት',
+  pot: 'የእቁቡ ገንዘብ',
+  overdueDues: 'ጊዜው ያለፈበት መዋጮ',
+  overpayment: 'ከመዋጮ በላይ የተከፈለ',
+  inFull: 'ሙሉ',
+  amountLeft: '{{amount}} ቀሪ',
+  total: 'ድምር',
+  item: 'ዓይነት',
+  amountInBirr: 'መጠን (ብር)',
+  overpaymentNote: 'ከመዋጮዎ በላይ የከፈሉት ወደ መቀበያ ሂሳብዎ ይመለሳል።',
+  deductionNote: 'በዚህ እቁብ ጊዜው ያለፈበት መዋጮዎ ከእቁቡ ገንዘብ ተከፍሏል።',
+  refundNote: 'ይህ ከመዋጮዎ በላይ የከፈሉት ገንዘብ ነው።',
+  download: 'ያውርዱ',
+  print: 'ያትሙ',
+  saved: '{{name}} ተቀምጧል',
+  documentFailed: 'ሰነዱን ማዘጋጀት አልተቻለም። እባክዎ እንደገና ይሞክሩ።',
+  copy: 'ያለ ኢንተርኔት የተዘጋጀ ቅጂ',
+  copyNote: 'ይህ ቅጂ በስልክ ከተቀመጡ መረጃዎች የተዘጋጀ ነው። ዋናውን ሰነድ ኢንተርኔት ሲኖር ከዙር ማውረድ ይቻላል።',
+};

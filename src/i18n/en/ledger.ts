@@ -1,1 +1,49 @@
-export const ledger = {} as const;
+export const ledger = {
+  totals: { paid: 'Paid', deducted: 'Deducted', received: 'Received', refunded: 'Refunded' },
+  kinds: { payment: 'Payment', deduction: 'Deduction', payout: 'Payout', refund: 'Refund' },
+  paymentToGroups_one: 'Payment to {{count}} group',
+  paymentToGroups_other: 'Payment to {{count}} groups',
+  paymentFailed: 'Payment failed',
+  paymentExpired: 'Payment expired',
+  duesUnchanged: 'dues unchanged',
+  payoutOf: '{{groupName}} payout',
+  deductionFrom: 'Dues paid from your {{groupName}} pot',
+  pending: 'Pending',
+  moreLines_one: 'and {{count}} more',
+  moreLines_other: 'and {{count}} more',
+  allGroups: 'All groups',
+  group: 'Group',
+  dates: 'Dates',
+  periods: {
+    anyDate: 'Any date',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    lastThreeMonths: 'Last 3 months',
+    thisYear: 'This year',
+  },
+  firstDay: 'From',
+  lastDay: 'To',
+  showDates: 'Show these dates',
+  empty: {
+    title: 'Nothing in your ledger yet',
+    message: 'Each payment and payout will be here, with its receipt.',
+    action: 'Pay dues',
+  },
+  noMatches: {
+    title: 'Nothing matches these filters',
+    message: 'Try another group or other dates.',
+    action: 'Clear filters',
+  },
+  statement: {
+    title: 'Statement',
+    subtitle: 'A PDF of your payments and payouts',
+    period: 'Period',
+    description:
+      'The statement lists every confirmed payment and payout, with totals by group. Both days are included, in Addis Ababa time.',
+    offlineCopy: 'You will get a copy made from the ledger saved on this phone.',
+    offlineUnavailable:
+      'These dates are not all saved on this phone. Choose later dates, or connect to get the statement.',
+    empty: 'There are no confirmed transactions in this period.',
+    asOf: 'Ledger as of',
+  },
+} as const;

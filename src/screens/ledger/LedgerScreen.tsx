@@ -1,7 +1,121 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Header, Screen } from '@/components/ui';
+import { GroupFilter } from '@/components/records/GroupFilter';
+import { LedgerItemRow } from '@/components/records/LedgerItemRow';
+import { LedgerTotals } from '@/components/records/LedgerTotals';
+import { PeriodFilter } from '@/components/records/PeriodFilter';
+import {
+  Button,
+  ChipRow,
+  EmptyState,
+  Header,
+  ListSkeleton,
+  QueryNotice,
+  QueryPlaceholder,
+  Screen,
+  SectionHeader,
+  SectionListBody,
+  Skeleton,
+} from '@/components/ui';
+import { useLedger } from '@/hooks/records/useLedger';
+import { useServerClock } from '@/hooks/useServerClock';
+import type { TabScreenProps } from '@/types/navigation';
+import { formatLongDate, formatRelativeDay, toCalendarDate } from '@/utils/dates';
+import { groupItemsByDay } from '@/utils/records/ledger';
+import { type PeriodChoice, resolvePeriod } from '@/utils/records/periods';
 
-export function LedgerScreen(): ReactElement {
-  return <Screen header={<Header />}>{null}</Screen>;
+export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>): ReactElement {
+  const { t } = useTranslation();
+  // The tab stays mounted, so "Today" and "This month" must follow the clock.
+  const today = useServerClock(toCalendarDate);
+  const groupId = route.params?.groupId;
+  const [periodChoice, setPeriodChoice] = useState<PeriodChoice>();
+  const ledgerQuery = useLedger({
+    groupId,
+    ...(periodChoice && resolvePeriod(periodChoice, today)),
+  });
+  const pages = ledgerQuery.data?.pages;
+  const days = useMemo(() => groupItemsByDay(pages?.flatMap((page) => page.items) ?? []), [pages]);
+
+  function setGroupId(nextGroupId: string | undefined): void {
+    navigation.setParams({ groupId: nextGroupId });
+  }
+
+  function clearFilters(): void {
+    setGroupId(undefined);
+    setPeriodChoice(undefined);
+  }
+
+  function renderEmptyList(): ReactElement {
+    if (!pages) return <QueryPlaceholder query={ledgerQuery} skeleton={<LedgerSkeleton />} />;
+
+    const isFiltered = groupId !== undefined || periodChoice !== undefined;
+    const textKey = isFiltered ? 'ledger.noMatches' : 'ledger.empty';
+    return (
+      <EmptyState
+        icon={isFiltered ? 'funnel-outline' : 'receipt-outline'}
+        title={t(`${textKey}.title`)}
+        message={t(`${textKey}.message`)}
+      >
+        <Button
+          label={t(`${textKey}.action`)}
+          variant="tinted"
+          onPress={isFiltered ? clearFilters : () => navigation.navigate('Pay')}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('common.tabs.Ledger')}
+          actions={
+            <Button
+              label={t('ledger.statement.title')}
+              icon="document-text-outline"
+              variant="onBrand"
+              isCompact
+              onPress={() => navigation.navigate('Statement')}
+            />
+          }
+        >
+          <LedgerTotals query={ledgerQuery} />
+        </Header>
+      }
+    >
+      {pages && <QueryNotice query={ledgerQuery} />}
+      <SectionListBody
+        isCard
+        sections={days}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <LedgerItemRow item={item} />}
+        renderSectionHeader={({ section }) => (
+          <SectionHeader isMinor title={formatRelativeDay(t, section.key, formatLongDate)} />
+        )}
+        ListHeaderComponent={
+          <ChipRow>
+            <GroupFilter groupId={groupId} onChange={setGroupId} />
+            <PeriodFilter value={periodChoice} onChange={setPeriodChoice} />
+          </ChipRow>
+        }
+        ListEmptyComponent={renderEmptyList()}
+        pagination={ledgerQuery}
+        onRefresh={ledgerQuery.refetch}
+      />
+    </Screen>
+  );
+}
+
+function LedgerSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton width={72} />
+      <ListSkeleton rowCount={2} />
+      <Skeleton width={120} />
+      <ListSkeleton rowCount={3} />
+    </>
+  );
 }
