@@ -3,4 +3,4 @@
 <code>{{code}}</code>
 <a href="zur://join/{{code}}">Open in Zur · <span lang="am">በዙር ይክፈቱ</span></a>
 <p>Or open Zur, go to Groups and choose Join by code. You'll see the terms before you join.</p>
-<p lang="am">ወይም ዙርን ከፍተው ወደ እቁቦች ይሂዱና በኮድ ይቀላቀሉ። ከመቀላቀልዎ በፊት ደንቡን ያያሉ።</p>
+<p lang="am">ወይም ዙርን ከፍተው ወደ እቁቦች ይሂዱና በኮድ ይቀላቀሉ። ከመቀላቀልዎ በፊት ውሉን ያያሉ።</p>
