@@ -20,6 +20,11 @@ CREATE TABLE users (
 CREATE INDEX users_awaiting_erasure ON users (deletion_requested_at)
     WHERE deletion_requested_at IS NOT NULL AND phone IS NOT NULL;
 
+-- Erased users whose documents, or whose old rows in the WAL, may still be on disk.
+CREATE TABLE pending_file_erasures (
+    user_id BLOB NOT NULL PRIMARY KEY REFERENCES users (id)
+) STRICT, WITHOUT ROWID;
+
 CREATE TABLE sessions (
     id BLOB NOT NULL PRIMARY KEY,
     user_id BLOB NOT NULL REFERENCES users (id),

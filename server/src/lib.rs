@@ -4,6 +4,8 @@ pub mod accounts;
 pub mod audit;
 pub mod audit_log;
 pub mod auth;
+pub mod commands;
+pub mod config;
 pub mod dashboard;
 pub mod database;
 pub mod domain;

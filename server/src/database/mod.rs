@@ -35,12 +35,8 @@ impl Database {
             .with_context(|| format!("cannot open the database {}", path.display()))?;
         sqlx::migrate!().run(&mut connection).await?;
 
-        let readers = SqlitePoolOptions::new()
-            .max_connections(READER_COUNT)
-            .test_before_acquire(false)
-            .connect_lazy_with(create_connect_options(path).read_only(true));
         Ok(Self {
-            readers,
+            readers: create_reader_pool(path),
             writer: Writer::start(connection).await?,
             path: path.to_owned(),
         })
@@ -86,6 +82,14 @@ impl Database {
         self.readers.close().await;
         self.writer.stop().await;
     }
+}
+
+/// Neither creates nor migrates the database.
+pub fn create_reader_pool(path: &Path) -> SqlitePool {
+SqlitePoolOptions::new()
+            .max_connections(READER_COUNT)
+            .test_before_acquire(false)
+            .connect_lazy_with(create_connect_options(path).read_only(true))
 }
 
 fn create_connect_options(path: &Path) -> SqliteConnectOptions {

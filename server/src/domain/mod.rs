@@ -1,6 +1,7 @@
 //! Pure rules and value types. Nothing here performs I/O or reads a clock.
 
 pub mod allocation;
+pub mod deletion;
 pub mod draw;
 pub mod due;
 mod enums;

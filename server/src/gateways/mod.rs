@@ -1,11 +1,13 @@
 //! What the server needs from the outside world, and the production adapters.
 
 pub mod clock;
+pub mod gorush;
 pub mod http_payment;
 pub mod payment;
 pub mod push;
 pub mod random;
 pub mod sms;
+pub mod smtp_sms;
 
 use std::sync::Arc;
 use std::time::Duration;

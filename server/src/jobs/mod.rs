@@ -5,6 +5,7 @@ mod scheduler;
 use futures_util::future::BoxFuture;
 
 pub use self::scheduler::Scheduler;
+use crate::accounts::deletion;
 use crate::auth;
 use crate::errors::Result;
 use crate::notifications::{push, reminders};
@@ -57,6 +58,11 @@ pub const JOBS: &[Job] = &[
         name: "deliver_pushes",
         schedule: EVERY_SECOND,
         run: |state| Box::pin(push::deliver_pushes(state)),
+    },
+    Job {
+        name: "erase_requested_accounts",
+        schedule: EVERY_HOUR,
+        run: |state| Box::pin(deletion::erase_requested_accounts(state)),
     },
     Job {
         name: "delete_lapsed_credentials",

@@ -22,6 +22,18 @@ pub struct Notification {
     pub read_at: Option<Timestamp>,
 }
 
+impl From<queries::NotificationRow> for Notification {
+    fn from(row: queries::NotificationRow) -> Self {
+        Self {
+            id: row.id,
+            r#type: row.body.get_type(),
+            body: row.body.0,
+            created_at: row.created_at,
+            read_at: row.read_at,
+        }
+    }
+}
+
 pub async fn list_notifications(
     state: &AppState,
     user_id: Uuid,
@@ -32,13 +44,7 @@ pub async fn list_notifications(
     let readers = &state.database.readers;
     let rows = queries::list_notifications(readers, user_id, before_sequence_number, limit).await?;
     let page = page_query.build_page(rows, |row| row.sequence_number);
-    Ok(page.map_items(|row| Notification {
-        id: row.id,
-        r#type: row.body.get_type(),
-        body: row.body.0,
-        created_at: row.created_at,
-        read_at: row.read_at,
-    }))
+    Ok(page.map_items(Notification::from))
 }
 
 pub async fn mark_read(state: &AppState, user_id: Uuid, notification_id: Uuid) -> Result<()> {

@@ -53,10 +53,7 @@ impl TestApp {
         let listener = TcpListener::bind((Ipv4Addr::LOCALHOST, 0)).unwrap();
         let address = listener.local_addr().unwrap();
         let base_url: Url = format!("http://{address}").parse().unwrap();
-        let http_client = reqwest::Client::builder()
-            .tls_certs_only([])
-            .build()
-            .unwrap();
+        let http_client = create_http_client();
 
         let clock = Arc::new(AdjustableClock::new_stopped(parse_time(START_TIME)));
         let sms = Arc::new(SmsRecorder::default());
@@ -83,7 +80,7 @@ impl TestApp {
         let state = State::new(AppState::open(settings, gateways).await.unwrap());
         Self {
             anonymous: ApiClient::new(http_client, base_url.clone(), clock.clone()),
-            server: spawn_server(&state, &listener),
+            server: spawn_server(&state, &listener, build_unlimited_rates()),
             state,
             base_url,
             clock,
@@ -96,13 +93,17 @@ impl TestApp {
         }
     }
 
-    /// Stops the server and starts a new one on the same data and port. Clients stay signed in.
-    pub async fn restart(&mut self) {
+    pub async fn stop(&self) {
         self.server.stop(false).await;
         self.state.database.close().await;
+    }
+
+    /// Stops the server and starts a new one on the same data and port. Clients stay signed in.
+    pub async fn restart(&mut self) {
+        self.stop().await;
         let state = AppState::open(self.state.settings.clone(), self.state.gateways.clone());
         self.state = State::new(state.await.unwrap());
-        self.server = spawn_server(&self.state, &self.listener);
+        self.server = spawn_server(&self.state, &self.listener, build_unlimited_rates());
     }
 
     pub async fn run_jobs(&self) {
@@ -158,10 +159,20 @@ impl TestApp {
     }
 }
 
-fn spawn_server(state: &State, listener: &TcpListener) -> ServerHandle {
+/// Trusts no certificate, which saves loading the system's.
+pub fn create_http_client() -> reqwest::Client {
+    let builder = reqwest::Client::builder().no_proxy().tls_certs_only([]);
+    builder.build().unwrap()
+}
+
+fn build_unlimited_rates() -> RequestLimits {
+    RequestLimits::with_uniform_rate(NonZeroU32::MAX)
+}
+
+pub fn spawn_server(state: &State, listener: &TcpListener, limits: RequestLimits) -> ServerHandle {
     let options = ServerOptions {
         tls_config: None,
-        limits: RequestLimits::with_uniform_rate(NonZeroU32::MAX),
+        limits,
         worker_count: 2,
     };
     let server = start_server(state.clone(), listener.try_clone().unwrap(), options).unwrap();

@@ -5,7 +5,7 @@ mod builders;
 mod client;
 mod push_recorder;
 
-pub use app::{START_DATE, TestApp, parse_time};
+pub use app::{START_DATE, TestApp, create_http_client, parse_time, spawn_server};
 pub use builders::{build_group_terms, get_string};
 pub use client::{ApiClient, ApiResponse, Member};
 pub use push_recorder::{PushBehavior, PushRecorder, RecordedPush};

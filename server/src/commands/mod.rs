@@ -1,0 +1,4 @@
+//! The subcommands of the production binary.
+
+pub mod maintenance;
+pub mod serve;

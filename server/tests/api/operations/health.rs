@@ -1,0 +1,58 @@
+use chrono::TimeDelta;
+use serde_json::json;
+
+use crate::helpers::{Member, TestApp, parse_time};
+
+async fn create_member_in_started_group(app: &TestApp) -> Member {
+    let member = app.create_member("Almaz").await;
+    let other_member = app.create_member("Bekele").await;
+    app.create_started_group(&[(&member, 1), (&other_member, 1)], json!({})).await;
+    member
+}
+
+#[tokio::test]
+async fn health_reports_the_draw_delay_until_the_job_runs() {
+    let app = TestApp::spawn().await;
+    create_member_in_started_group(&app).await;
+    app.clock.set_time(parse_time("2027-03-01T15:01:30Z"));
+
+    let health = app.anonymous.get("/health").await.expect_success();
+    assert_eq!(health["drawDelaySeconds"], 90);
+
+    app.run_jobs().await;
+    let health = app.anonymous.get("/health").await.expect_success();
+    assert_eq!(health["drawDelaySeconds"], 0);
+}
+
+#[tokio::test]
+async fn health_reports_undelivered_pushes() {
+    let app = TestApp::spawn().await;
+    let member = create_member_in_started_group(&app).await;
+    let registration = json!({ "token": "device-token", "platform": "android" });
+    member.put("/me/push-token", registration).await.expect_success();
+
+    app.pay_first_due(&member).await;
+
+    let health = app.anonymous.get("/health").await.expect_success();
+    assert_eq!(health["outboxDepth"], 1);
+}
+
+#[tokio::test]
+async fn health_fails_without_the_database() {
+    let app = TestApp::spawn().await;
+    app.state.database.close().await;
+
+    let response = app.anonymous.get("/health").await;
+
+    response.expect_problem(500, "internal_error");
+}
+
+#[tokio::test]
+async fn refusal_carries_the_injected_clocks_time() {
+    let app = TestApp::spawn().await;
+    app.clock.advance_time(TimeDelta::seconds(5));
+
+    let response = app.anonymous.get("/me").await;
+
+    assert_eq!(response.headers["server-time"], "2027-03-01T06:00:05Z");
+}
