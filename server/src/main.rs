@@ -53,9 +53,10 @@ async fn main() -> anyhow::Result<()> {
             initialize_logging()?;
             serve_api(config).await
         }
-        Command::Backup { output_path, storage } => {
-            create_backup(&storage.data_directory, &output_path).await
-        }
+        Command::Backup {
+            output_path,
+            storage,
+        } => create_backup(&storage.data_directory, &output_path).await,
         Command::Audit(storage) => print_audit(&storage.data_directory).await,
         Command::GrantReviewer(Account { phone, storage }) => {
             change_role(&storage.data_directory, &phone, Role::Reviewer).await

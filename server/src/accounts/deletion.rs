@@ -67,7 +67,9 @@ pub async fn erase_requested_accounts(state: &AppState) -> Result<()> {
             .run_write_transaction(async move |connection| {
                 let is_erasable = queries::is_ready_for_erasure(connection, user_id, requested_by)
                     .await?
-                    && queries::list_blockers(connection, user_id).await?.is_empty();
+                    && queries::list_blockers(connection, user_id)
+                        .await?
+                        .is_empty();
                 if is_erasable {
                     delete_payout_accounts(connection, user_id).await?;
                     queries::anonymize_user(connection, user_id).await?;
@@ -105,7 +107,9 @@ async fn load_status(
     user_id: Uuid,
     now: Timestamp,
 ) -> Result<DeletionStatus> {
-    let requested_at = get_user(&mut *connection, user_id).await?.deletion_requested_at;
+    let requested_at = get_user(&mut *connection, user_id)
+        .await?
+        .deletion_requested_at;
     Ok(DeletionStatus {
         requested_at,
         erasure_at: requested_at.unwrap_or(now) + CANCELLATION_PERIOD,

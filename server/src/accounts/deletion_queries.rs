@@ -127,7 +127,10 @@ pub async fn anonymize_user(connection: &mut SqliteConnection, user_id: Uuid) ->
              WHERE id = ?",
             user_id
         ),
-        sqlx::query!("INSERT INTO pending_file_erasures (user_id) VALUES (?)", user_id),
+        sqlx::query!(
+            "INSERT INTO pending_file_erasures (user_id) VALUES (?)",
+            user_id
+        ),
     ];
     for statement in statements {
         statement.execute(&mut *connection).await?;

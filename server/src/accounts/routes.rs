@@ -1,20 +1,28 @@
 use actix_web::http::header::ContentDisposition;
 use actix_web::web::{Json, Path, Query};
 use actix_web::{HttpResponse, delete, get, patch, post};
-use uuid::Uuid;
 use utoipa_actix_web::service_config::ServiceConfig;
+use uuid::Uuid;
 
 use super::deletion::{self, DeletionStatus};
 use super::export::{self, DataExport};
 use super::profile;
+use super::queries::{self, ProfileChanges, User};
 use super::session_queries::{self, Session};
 use crate::auth::sessions;
-use super::queries::{self, ProfileChanges, User};
 use crate::errors::{RequestError, Result};
 use crate::http::{CurrentUser, Page, PageQuery, State};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    config.service(get_profile).service(update_profile).service(list_sessions).service(revoke_session).service(export_data).service(get_deletion_status).service(request_deletion).service(cancel_deletion);
+    config
+        .service(get_profile)
+        .service(update_profile)
+        .service(list_sessions)
+        .service(revoke_session)
+        .service(export_data)
+        .service(get_deletion_status)
+        .service(request_deletion)
+        .service(cancel_deletion);
 }
 
 /// Get the signed-in user.

@@ -16,14 +16,24 @@ use crate::state::DATABASE_FILE_NAME;
 /// complete or not at all, and only its owner can read it.
 pub async fn create_backup(data_directory: &Path, output_path: &Path) -> anyhow::Result<()> {
     let readers = create_reader_pool(&find_database(data_directory)?);
-    ensure!(!output_path.exists(), "{} already exists", output_path.display());
+    ensure!(
+        !output_path.exists(),
+        "{} already exists",
+        output_path.display()
+    );
     let output_path = std::path::absolute(output_path)?;
-    let output_directory = output_path.parent().context("the output path has no parent")?;
+    let output_directory = output_path
+        .parent()
+        .context("the output path has no parent")?;
     let file = NamedTempFile::new_in(output_directory)
         .with_context(|| format!("cannot write to {}", output_directory.display()))?;
 
     sqlx::query("VACUUM INTO ?")
-        .bind(file.path().to_str().context("the output path is not UTF-8")?)
+        .bind(
+            file.path()
+                .to_str()
+                .context("the output path is not UTF-8")?,
+        )
         .execute(&readers)
         .await?;
     readers.close().await;
@@ -42,7 +52,11 @@ pub async fn print_audit(data_directory: &Path) -> anyhow::Result<()> {
     for violation in &violations {
         println!("{violation}");
     }
-    ensure!(violations.is_empty(), "the audit found {} violations", violations.len());
+    ensure!(
+        violations.is_empty(),
+        "the audit found {} violations",
+        violations.len()
+    );
     println!("The audit found no violations");
     Ok(())
 }
@@ -52,7 +66,11 @@ pub async fn change_role(data_directory: &Path, phone: &str, role: Role) -> anyh
     let database = Database::open(&find_database(data_directory)?).await?;
     let has_account = set_role(&database, phone.clone(), role).await?;
     database.close().await;
-    ensure!(has_account, "{} has no account; it must sign in first", phone.as_str());
+    ensure!(
+        has_account,
+        "{} has no account; it must sign in first",
+        phone.as_str()
+    );
     println!("{} now has the role {role:?}", phone.as_str());
     Ok(())
 }

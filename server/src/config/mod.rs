@@ -62,7 +62,8 @@ impl Config {
 /// Each function here reads all of its variables before it gives up, so that every problem is listed.
 fn read_config(reader: &mut VariableReader) -> Option<Config> {
     let settings = read_settings(reader);
-    let listen_address: Option<SocketAddr> = reader.read_required("ZUR_LISTEN_ADDRESS", parse_value);
+    let listen_address: Option<SocketAddr> =
+        reader.read_required("ZUR_LISTEN_ADDRESS", parse_value);
     let tls_files = read_tls_files(reader);
     let limits = read_limits(reader);
     let smtp = read_smtp_settings(reader);

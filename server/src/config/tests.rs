@@ -12,7 +12,10 @@ const REQUIRED_VARIABLES: [(&str, &str); 11] = [
     ("ZUR_SMS_RECIPIENT", "{number}@sms.example"),
     ("ZUR_PAYMENT_URL", "https://pay.example/v1"),
     ("ZUR_PAYMENT_API_KEY", "key"),
-    ("ZUR_PAYMENT_WEBHOOK_SECRET", "45c48cce2e2d7fbdea1afc51c7c6ad26"),
+    (
+        "ZUR_PAYMENT_WEBHOOK_SECRET",
+        "45c48cce2e2d7fbdea1afc51c7c6ad26",
+    ),
 ];
 
 fn list_problems(overrides: &[(&str, &str)]) -> Vec<String> {
@@ -24,7 +27,10 @@ fn list_problems(overrides: &[(&str, &str)]) -> Vec<String> {
 #[track_caller]
 fn assert_invalid_variables(overrides: &[(&str, &str)], expected_names: &[&str]) {
     let problems = list_problems(overrides);
-    let names: Vec<_> = problems.iter().filter_map(|problem| problem.split(' ').next()).collect();
+    let names: Vec<_> = problems
+        .iter()
+        .filter_map(|problem| problem.split(' ').next())
+        .collect();
     assert_eq!(names, expected_names, "{problems:?}");
 }
 
@@ -46,7 +52,10 @@ fn every_missing_variable_is_named() {
 #[test]
 fn short_and_repetitive_secrets_are_refused() {
     assert_invalid_variables(
-        &[("ZUR_TOKEN_SECRET", "0123456789abcdef"), ("ZUR_CODE_SECRET", &"changeme".repeat(8))],
+        &[
+            ("ZUR_TOKEN_SECRET", "0123456789abcdef"),
+            ("ZUR_CODE_SECRET", &"changeme".repeat(8)),
+        ],
         &["ZUR_TOKEN_SECRET", "ZUR_CODE_SECRET"],
     );
 }
@@ -66,7 +75,10 @@ fn problem_does_not_quote_the_value() {
 #[test]
 fn plain_http_on_a_public_address_is_refused_even_with_a_proxy() {
     for address in ["0.0.0.0:80", "203.0.113.7:80", "[::]:80"] {
-        let overrides = [("ZUR_LISTEN_ADDRESS", address), ("ZUR_TRUSTED_PROXIES", "10.0.0.2")];
+        let overrides = [
+            ("ZUR_LISTEN_ADDRESS", address),
+            ("ZUR_TRUSTED_PROXIES", "10.0.0.2"),
+        ];
         assert_invalid_variables(&overrides, &["ZUR_LISTEN_ADDRESS"]);
     }
 }
@@ -76,7 +88,10 @@ fn plain_http_behind_a_public_url_needs_a_declared_proxy() {
     let public_url = ("ZUR_PUBLIC_URL", "https://zur.example");
 
     assert_invalid_variables(&[public_url], &["ZUR_TRUSTED_PROXIES"]);
-    assert_invalid_variables(&[public_url, ("ZUR_TRUSTED_PROXIES", "127.0.0.1, ::1")], &[]);
+    assert_invalid_variables(
+        &[public_url, ("ZUR_TRUSTED_PROXIES", "127.0.0.1, ::1")],
+        &[],
+    );
 }
 
 #[test]
@@ -103,7 +118,10 @@ fn unencrypted_remote_gateways_are_refused() {
         ("ZUR_PUSH_URL", "http://push.example"),
         ("ZUR_PUSH_IOS_BUNDLE_ID", "example.zur"),
     ];
-    assert_invalid_variables(&overrides, &["ZUR_SMTP_URL", "ZUR_PAYMENT_URL", "ZUR_PUSH_URL"]);
+    assert_invalid_variables(
+        &overrides,
+        &["ZUR_SMTP_URL", "ZUR_PAYMENT_URL", "ZUR_PUSH_URL"],
+    );
 }
 
 #[test]
@@ -117,5 +135,8 @@ fn unencrypted_loopback_gateways_are_accepted() {
 
 #[test]
 fn recipient_needs_the_number_placeholder() {
-    assert_invalid_variables(&[("ZUR_SMS_RECIPIENT", "all@sms.example")], &["ZUR_SMS_RECIPIENT"]);
+    assert_invalid_variables(
+        &[("ZUR_SMS_RECIPIENT", "all@sms.example")],
+        &["ZUR_SMS_RECIPIENT"],
+    );
 }

@@ -62,7 +62,10 @@ pub(super) fn parse_recipient(text: &str) -> Result<String> {
 
 pub(super) fn is_loopback_url(url: &Url) -> bool {
     let host = url.host_str().unwrap_or_default().trim_matches(['[', ']']);
-    host == "localhost" || host.parse().is_ok_and(|address: IpAddr| address.is_loopback())
+    host == "localhost"
+        || host
+            .parse()
+            .is_ok_and(|address: IpAddr| address.is_loopback())
 }
 
 pub(super) fn is_private_address(address: IpAddr) -> bool {

@@ -86,10 +86,10 @@ impl Database {
 
 /// Neither creates nor migrates the database.
 pub fn create_reader_pool(path: &Path) -> SqlitePool {
-SqlitePoolOptions::new()
-            .max_connections(READER_COUNT)
-            .test_before_acquire(false)
-            .connect_lazy_with(create_connect_options(path).read_only(true))
+    SqlitePoolOptions::new()
+        .max_connections(READER_COUNT)
+        .test_before_acquire(false)
+        .connect_lazy_with(create_connect_options(path).read_only(true))
 }
 
 fn create_connect_options(path: &Path) -> SqliteConnectOptions {

@@ -83,10 +83,17 @@ impl PushSender for GorushPushSender {
 
         let response = self.post_notification(notification).await;
         let logs = response.context("the push request failed")?.logs;
-        let Some(failure) = logs.iter().flatten().find(|log| log.r#type == "failed-push") else {
+        let Some(failure) = logs
+            .iter()
+            .flatten()
+            .find(|log| log.r#type == "failed-push")
+        else {
             return Ok(());
         };
-        if UNREGISTERED_TOKEN_ERRORS.iter().any(|text| failure.error.contains(text)) {
+        if UNREGISTERED_TOKEN_ERRORS
+            .iter()
+            .any(|text| failure.error.contains(text))
+        {
             return Err(PushError::TokenUnregistered);
         }
         let reason = failure.error.replace(&token.value, "<token>");

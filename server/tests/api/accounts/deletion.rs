@@ -37,13 +37,17 @@ async fn refusal_lists_each_unfinished_group() {
     member.create_group(json!({ "name": "Own" })).await;
     app.clock.advance_time(TimeDelta::seconds(1));
     let holdings = [(&organizer, 1), (&member, 1)];
-    app.create_started_group(&holdings, json!({ "name": "Joined" })).await;
+    app.create_started_group(&holdings, json!({ "name": "Joined" }))
+        .await;
 
     let response = member.post_empty(DELETION_PATH).await;
 
     let problem = response.expect_problem(409, "deletion_blocked");
     assert_eq!(
-        pick_fields(&problem["blockers"], &["groupName", "groupStatus", "isOrganizer"]),
+        pick_fields(
+            &problem["blockers"],
+            &["groupName", "groupStatus", "isOrganizer"]
+        ),
         json!([["Own", "open", true], ["Joined", "active", false]])
     );
 }
@@ -104,7 +108,8 @@ async fn request_cancelled_in_the_last_second_keeps_the_account() {
     let app = TestApp::spawn().await;
     let member = app.create_member("Almaz").await;
     member.post_empty(DELETION_PATH).await.expect_success();
-    app.advance_time_and_run_jobs(TimeDelta::days(14) - TimeDelta::seconds(1)).await;
+    app.advance_time_and_run_jobs(TimeDelta::days(14) - TimeDelta::seconds(1))
+        .await;
 
     member.delete(DELETION_PATH).await.expect_success();
 

@@ -10,9 +10,18 @@ const NAME: &str = "Wubalem Kassahun";
 const ACCOUNT_NUMBER: &str = "1000987654321";
 
 fn list_files(directory: &Path) -> Vec<PathBuf> {
-    let paths = directory.read_dir().unwrap().map(|entry| entry.unwrap().path());
+    let paths = directory
+        .read_dir()
+        .unwrap()
+        .map(|entry| entry.unwrap().path());
     paths
-        .flat_map(|path| if path.is_dir() { list_files(&path) } else { vec![path] })
+        .flat_map(|path| {
+            if path.is_dir() {
+                list_files(&path)
+            } else {
+                vec![path]
+            }
+        })
         .collect()
 }
 
@@ -28,7 +37,8 @@ fn find_stored_texts(app: &TestApp, texts: &[String]) -> String {
 /// A member with a finished group, a payout account and a stored receipt, and the other member.
 async fn create_member_with_history(app: &TestApp) -> (Member, Member) {
     let (member, other_member) = create_completed_group(app, NAME).await;
-    app.change_to_bank_account(&member, ACCOUNT_NUMBER, NAME).await;
+    app.change_to_bank_account(&member, ACCOUNT_NUMBER, NAME)
+        .await;
     app.clock.advance_time(TimeDelta::days(1));
     app.transfer_all_payouts().await;
     let items = member.get("/ledger").await.expect_items();
@@ -40,7 +50,10 @@ async fn create_member_with_history(app: &TestApp) -> (Member, Member) {
 async fn erase_account(app: &TestApp, member: &Member) {
     member.post_empty(DELETION_PATH).await.expect_success();
     app.advance_time_and_run_jobs(TimeDelta::days(14)).await;
-    member.get("/me").await.expect_problem(401, "unauthenticated");
+    member
+        .get("/me")
+        .await
+        .expect_problem(401, "unauthenticated");
 }
 
 #[tokio::test]
@@ -95,7 +108,10 @@ async fn erasure_keeps_the_ledger_and_other_members_timelines_whole() {
 
     erase_account(&app, &member).await;
 
-    assert_eq!(other_member.get(&path).await.expect_items(), expected_rounds);
+    assert_eq!(
+        other_member.get(&path).await.expect_items(),
+        expected_rounds
+    );
     app.assert_ledger_is_clean().await;
 }
 
@@ -110,7 +126,13 @@ async fn erased_number_opens_a_new_empty_account() {
     assert_ne!(new_member.id, member.id);
     let export = new_member.get("/me/export").await.expect_success();
     assert_eq!(export["profile"]["displayName"], "");
-    for list_name in ["memberships", "dues", "ledger", "notifications", "payoutAccounts"] {
+    for list_name in [
+        "memberships",
+        "dues",
+        "ledger",
+        "notifications",
+        "payoutAccounts",
+    ] {
         assert_eq!(export[list_name], json!([]), "{list_name}");
     }
 }
@@ -124,7 +146,8 @@ async fn create_debtor_awaiting_erasure(app: &TestApp) -> Member {
     app.advance_time_and_run_jobs(TimeDelta::days(8)).await;
     app.transfer_all_payouts().await;
     member.post_empty(DELETION_PATH).await.expect_success();
-    app.clock.advance_time(TimeDelta::days(14) - TimeDelta::hours(1));
+    app.clock
+        .advance_time(TimeDelta::days(14) - TimeDelta::hours(1));
     member
 }
 

@@ -6,7 +6,10 @@ use crate::helpers::{Member, TestApp};
 impl TestApp {
     pub async fn change_to_bank_account(&self, member: &Member, number: &str, holder_name: &str) {
         let code_request = json!({ "phone": member.phone });
-        member.post("/auth/request-code", code_request).await.expect_success();
+        member
+            .post("/auth/request-code", code_request)
+            .await
+            .expect_success();
         let change = json!({
             "kind": "bank",
             "providerName": "Awash Bank",
@@ -14,7 +17,10 @@ impl TestApp {
             "holderName": holder_name,
             "code": self.sms.get_last_code(&member.phone),
         });
-        member.put("/me/payout-account", change).await.expect_success();
+        member
+            .put("/me/payout-account", change)
+            .await
+            .expect_success();
     }
 }
 
@@ -22,7 +28,8 @@ impl TestApp {
 async fn export_has_the_members_records() {
     let app = TestApp::spawn().await;
     let (member, _) = create_completed_group(&app, "Almaz").await;
-    app.change_to_bank_account(&member, "1000987654321", "Almaz Bekele").await;
+    app.change_to_bank_account(&member, "1000987654321", "Almaz Bekele")
+        .await;
 
     let export = member.get("/me/export").await.expect_success();
 
@@ -31,7 +38,10 @@ async fn export_has_the_members_records() {
         let page = member.get(&format!("/{list_name}")).await.expect_success();
         assert_eq!(export[list_name], page["items"]);
     }
-    assert_eq!(export["payoutAccounts"][0]["accountNumber"], "1000987654321");
+    assert_eq!(
+        export["payoutAccounts"][0]["accountNumber"],
+        "1000987654321"
+    );
     assert_eq!(export["memberships"][0]["groupName"], "Merkato Traders");
     assert_eq!(export["dues"][0]["paidAmount"], 50_000);
 }
@@ -55,9 +65,13 @@ async fn export_has_no_unrevealed_seed() {
     let app = TestApp::spawn().await;
     let member = app.create_member("Almaz").await;
     let other_member = app.create_member("Bekele").await;
-    app.create_started_group(&[(&member, 1), (&other_member, 1)], json!({})).await;
+    app.create_started_group(&[(&member, 1), (&other_member, 1)], json!({}))
+        .await;
     let seed_query = sqlx::query_scalar("SELECT seed FROM rounds");
-    let seed: String = seed_query.fetch_one(&app.state.database.readers).await.unwrap();
+    let seed: String = seed_query
+        .fetch_one(&app.state.database.readers)
+        .await
+        .unwrap();
 
     let export = member.get("/me/export").await.expect_success();
 

@@ -19,7 +19,10 @@ async fn list_has_the_current_session_first_and_no_other_members() {
 
     let sessions = member.get("/sessions").await.expect_items();
 
-    let flags: Vec<_> = sessions.iter().map(|session| &session["isCurrent"]).collect();
+    let flags: Vec<_> = sessions
+        .iter()
+        .map(|session| &session["isCurrent"])
+        .collect();
     assert_eq!(flags, [true, false]);
 }
 

@@ -79,7 +79,12 @@ impl Fixture {
             let items = owner.get(&format!("{prefix}/{name}")).await.expect_items();
             ids.insert(name, get_string(&items[0], "id"));
         }
-        Self { app, owner, fellow_member, ids }
+        Self {
+            app,
+            owner,
+            fellow_member,
+            ids,
+        }
     }
 
     async fn assert_status(&self, client: &ApiClient, operation: &Operation, expected_status: u16) {
@@ -89,12 +94,22 @@ impl Fixture {
         }
         // Valid for each operation on a resource, so that only the access check can refuse it.
         let body = json!({ "shares": 1, "termsVersion": 1, "reason": "Reason" });
-        let body = if operation.has_body { body } else { Value::Null };
+        let body = if operation.has_body {
+            body
+        } else {
+            Value::Null
+        };
 
-        let response = client.send_request(operation.method.clone(), &path, body).await;
+        let response = client
+            .send_request(operation.method.clone(), &path, body)
+            .await;
 
         let Operation { method, path, .. } = operation;
-        assert_eq!(response.status, expected_status, "{method} {path}: {}", response.body);
+        assert_eq!(
+            response.status, expected_status,
+            "{method} {path}: {}",
+            response.body
+        );
     }
 
     async fn assert_statuses(
@@ -107,14 +122,17 @@ impl Fixture {
         operations.retain(|operation| !operation.is_public && is_selected(&operation.path));
         assert!(!operations.is_empty());
         for operation in operations {
-            self.assert_status(client, &operation, expected_status).await;
+            self.assert_status(client, &operation, expected_status)
+                .await;
         }
     }
 }
 
 #[test]
 fn only_the_listed_paths_are_public() {
-    let operations = list_operations().into_iter().filter(|operation| operation.is_public);
+    let operations = list_operations()
+        .into_iter()
+        .filter(|operation| operation.is_public);
 
     let paths: Vec<_> = operations.map(|operation| operation.path).collect();
 
@@ -125,14 +143,19 @@ fn only_the_listed_paths_are_public() {
 async fn every_operation_refuses_a_missing_token() {
     let fixture = Fixture::create().await;
 
-    fixture.assert_statuses(&fixture.app.anonymous, |_| true, 401).await;
+    fixture
+        .assert_statuses(&fixture.app.anonymous, |_| true, 401)
+        .await;
 }
 
 #[tokio::test]
 async fn every_operation_refuses_a_revoked_token() {
     let fixture = Fixture::create().await;
     let owner = &fixture.owner;
-    owner.delete(&owner.get_session_path().await).await.expect_success();
+    owner
+        .delete(&owner.get_session_path().await)
+        .await
+        .expect_success();
 
     fixture.assert_statuses(owner, |_| true, 401).await;
 }
@@ -152,16 +175,23 @@ async fn personal_resources_are_hidden_from_a_member_of_the_same_group() {
 
     let shared_prefixes = ["/groups/", "/memberships/", "/rounds/", "/review/"];
     let is_selected = |path: &str| {
-        path.contains("{id}") && !shared_prefixes.iter().any(|prefix| path.starts_with(prefix))
+        path.contains("{id}")
+            && !shared_prefixes
+                .iter()
+                .any(|prefix| path.starts_with(prefix))
     };
-    fixture.assert_statuses(&fixture.fellow_member, is_selected, 404).await;
+    fixture
+        .assert_statuses(&fixture.fellow_member, is_selected, 404)
+        .await;
 }
 
 #[tokio::test]
 async fn every_review_operation_refuses_a_member() {
     let fixture = Fixture::create().await;
 
-    fixture.assert_statuses(&fixture.owner, |path| path.starts_with("/review/"), 403).await;
+    fixture
+        .assert_statuses(&fixture.owner, |path| path.starts_with("/review/"), 403)
+        .await;
 }
 
 #[tokio::test]

@@ -12,7 +12,9 @@ use crate::helpers::{Member, TestApp, get_string};
 
 async fn run_command(data_directory: &Path, arguments: &[&str]) -> Output {
     let mut command = Command::new(BINARY_PATH);
-    command.args(arguments).env("ZUR_DATA_DIRECTORY", data_directory);
+    command
+        .args(arguments)
+        .env("ZUR_DATA_DIRECTORY", data_directory);
     command.output().await.unwrap()
 }
 
@@ -24,14 +26,18 @@ async fn expect_command_success(data_directory: &Path, arguments: &[&str]) {
 async fn expect_command_failure(data_directory: &Path, arguments: &[&str], expected_text: &str) {
     let output = run_command(data_directory, arguments).await;
     assert_eq!(output.status.code(), Some(1));
-    assert!(String::from_utf8_lossy(&output.stderr).contains(expected_text), "{output:?}");
+    assert!(
+        String::from_utf8_lossy(&output.stderr).contains(expected_text),
+        "{output:?}"
+    );
 }
 
 /// A member with 1,560 open dues.
 async fn create_payer(app: &TestApp) -> Member {
     let member = app.create_member("Almaz").await;
     let other_member = app.create_member("Bekele").await;
-    app.create_started_group(&[(&member, 39), (&other_member, 1)], json!({})).await;
+    app.create_started_group(&[(&member, 39), (&other_member, 1)], json!({}))
+        .await;
     member
 }
 
@@ -47,7 +53,8 @@ async fn backup_under_write_load_restores_to_a_clean_audit() {
 
     let pay_continuously = async || {
         while !is_backup_done.get() {
-            app.create_confirmed_payment(&member, json!({ "amount": 50_000 })).await;
+            app.create_confirmed_payment(&member, json!({ "amount": 50_000 }))
+                .await;
         }
     };
     let create_backup = async {
@@ -95,9 +102,14 @@ async fn backup_overwrites_no_file() {
 async fn audit_fails_on_a_violation() {
     let app = TestApp::spawn().await;
     create_payer(&app).await;
-    let corruption = app.state.database.run_write_transaction(async |connection| {
-        Ok(sqlx::query("UPDATE dues SET paid_amount = 1").execute(connection).await?)
-    });
+    let corruption = app
+        .state
+        .database
+        .run_write_transaction(async |connection| {
+            Ok(sqlx::query("UPDATE dues SET paid_amount = 1")
+                .execute(connection)
+                .await?)
+        });
     corruption.await.unwrap();
 
     expect_command_failure(&app.state.settings.data_directory, &["audit"], "violations").await;

@@ -6,7 +6,8 @@ use crate::helpers::{Member, TestApp, parse_time};
 async fn create_member_in_started_group(app: &TestApp) -> Member {
     let member = app.create_member("Almaz").await;
     let other_member = app.create_member("Bekele").await;
-    app.create_started_group(&[(&member, 1), (&other_member, 1)], json!({})).await;
+    app.create_started_group(&[(&member, 1), (&other_member, 1)], json!({}))
+        .await;
     member
 }
 
@@ -29,7 +30,10 @@ async fn health_reports_undelivered_pushes() {
     let app = TestApp::spawn().await;
     let member = create_member_in_started_group(&app).await;
     let registration = json!({ "token": "device-token", "platform": "android" });
-    member.put("/me/push-token", registration).await.expect_success();
+    member
+        .put("/me/push-token", registration)
+        .await
+        .expect_success();
 
     app.pay_first_due(&member).await;
 

@@ -16,7 +16,10 @@ fn serve_with_limits(app: &TestApp, limits: RequestLimits) -> (ApiClient, Socket
     let address = listener.local_addr().unwrap();
     spawn_server(&app.state, &listener, limits);
     let base_url = format!("http://{address}").parse().unwrap();
-    (ApiClient::new(create_http_client(), base_url, app.clock.clone()), address)
+    (
+        ApiClient::new(create_http_client(), base_url, app.clock.clone()),
+        address,
+    )
 }
 
 fn build_single_request_limits() -> RequestLimits {
@@ -25,7 +28,9 @@ fn build_single_request_limits() -> RequestLimits {
 
 async fn get_status_as(client: &ApiClient, forwarded_for: &str) -> u16 {
     let request = client.build_request(Method::GET, "/health").await;
-    ApiResponse::fetch(request.header("X-Forwarded-For", forwarded_for)).await.status
+    ApiResponse::fetch(request.header("X-Forwarded-For", forwarded_for))
+        .await
+        .status
 }
 
 #[tokio::test]
@@ -74,7 +79,10 @@ async fn webhooks_have_no_rate_limit() {
     let (client, _) = serve_with_limits(&app, build_single_request_limits());
     let first_status = client.post_empty("/webhooks/payments").await.status;
 
-    assert_eq!(client.post_empty("/webhooks/payments").await.status, first_status);
+    assert_eq!(
+        client.post_empty("/webhooks/payments").await.status,
+        first_status
+    );
 }
 
 #[tokio::test]
@@ -144,7 +152,10 @@ async fn unfinished_body_times_out() {
 #[tokio::test]
 async fn response_is_compressed_on_request() {
     let app = TestApp::spawn().await;
-    let request = app.anonymous.build_request(Method::GET, "/join/ABCDEF").await;
+    let request = app
+        .anonymous
+        .build_request(Method::GET, "/join/ABCDEF")
+        .await;
 
     let response = ApiResponse::fetch(request.header("Accept-Encoding", "gzip")).await;
 

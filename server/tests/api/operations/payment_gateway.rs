@@ -18,8 +18,13 @@ fn parse_webhook(body: &str, signature: &str) -> Result<ProviderEvent, WebhookEr
         ..FakeProvider::start().unwrap().get_gateway_settings()
     };
     let mut headers = HeaderMap::new();
-    headers.insert(HeaderName::from_static(SIGNATURE_HEADER), signature.parse().unwrap());
-    HttpPaymentGateway::new(settings).unwrap().parse_webhook(&headers, body.as_bytes())
+    headers.insert(
+        HeaderName::from_static(SIGNATURE_HEADER),
+        signature.parse().unwrap(),
+    );
+    HttpPaymentGateway::new(settings)
+        .unwrap()
+        .parse_webhook(&headers, body.as_bytes())
 }
 
 #[tokio::test]
@@ -47,7 +52,10 @@ async fn captured_amount_out_of_range_is_malformed() {
 
         let result = parse_webhook(&body, &sign_webhook(SECRET, body.as_bytes()));
 
-        assert!(matches!(result, Err(WebhookError::Malformed(_))), "{amount}");
+        assert!(
+            matches!(result, Err(WebhookError::Malformed(_))),
+            "{amount}"
+        );
     }
 }
 

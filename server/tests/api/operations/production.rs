@@ -13,10 +13,14 @@ pub async fn create_payer(app: &TestApp, server: &mut ProductionServer) -> Membe
     let (member, _) = server.sign_in("+251911000001").await;
     let (other_member, _) = server.sign_in("+251911000002").await;
     for (client, name) in [(&member, "Almaz"), (&other_member, "Bekele")] {
-        client.patch("/me", json!({ "displayName": name })).await.expect_success();
+        client
+            .patch("/me", json!({ "displayName": name }))
+            .await
+            .expect_success();
     }
     let holdings = [(&member, 10), (&other_member, 1)];
-    app.create_started_group(&holdings, build_daily_terms(2)).await;
+    app.create_started_group(&holdings, build_daily_terms(2))
+        .await;
     member
 }
 
@@ -38,11 +42,24 @@ async fn production_binary_has_no_dev_route() {
     let app = TestApp::spawn().await;
     let server = ProductionServer::start(&app).await;
 
-    for path in ["/dev/sms?phone=0911000001", "/dev/pushes", "/dev/audit", "/provider/checkout/1"] {
-        server.anonymous.get(path).await.expect_problem(404, "not_found");
+    for path in [
+        "/dev/sms?phone=0911000001",
+        "/dev/pushes",
+        "/dev/audit",
+        "/provider/checkout/1",
+    ] {
+        server
+            .anonymous
+            .get(path)
+            .await
+            .expect_problem(404, "not_found");
     }
     for path in ["/dev/clock", "/dev/reviewers", "/dev/provider/1/confirm"] {
-        server.anonymous.post_empty(path).await.expect_problem(404, "not_found");
+        server
+            .anonymous
+            .post_empty(path)
+            .await
+            .expect_problem(404, "not_found");
     }
     let binary = std::fs::read(BINARY_PATH).unwrap();
     assert!(!String::from_utf8_lossy(&binary).contains("zur_test_support"));
@@ -66,8 +83,12 @@ async fn log_has_request_ids_and_no_numbers_codes_or_tokens() {
     let (member, code) = server.sign_in("+251911234567").await;
     let response = member.get("/join-codes/QRSTUV?phone=911234567").await;
     member.get("/unknown/911234567").await;
-    member.patch("/me", json!({ "language": member.phone })).await;
-    member.post("/auth/request-code", json!({ "phone": REFUSED_PHONE })).await;
+    member
+        .patch("/me", json!({ "language": member.phone }))
+        .await;
+    member
+        .post("/auth/request-code", json!({ "phone": REFUSED_PHONE }))
+        .await;
 
     server.send_signal("TERM").await;
     let (_, log) = server.wait_for_exit().await;
@@ -95,12 +116,18 @@ async fn shutdown_finishes_an_open_request() {
             tokio::time::sleep(Duration::from_millis(5)).await;
         }
         server.send_signal("TERM").await;
-        while tokio::net::TcpStream::connect(server.base_url.authority()).await.is_ok() {
+        while tokio::net::TcpStream::connect(server.base_url.authority())
+            .await
+            .is_ok()
+        {
             tokio::time::sleep(Duration::from_millis(5)).await;
         }
         app.provider.set_behavior(ProviderBehavior::Accept);
     };
-    let (payment, ()) = tokio::join!(member.create_payment(json!({ "amount": 50_000 })), shut_down);
+    let (payment, ()) = tokio::join!(
+        member.create_payment(json!({ "amount": 50_000 })),
+        shut_down
+    );
 
     assert!(payment["checkoutUrl"].is_string());
     assert!(server.wait_for_exit().await.0.success());
@@ -108,7 +135,12 @@ async fn shutdown_finishes_an_open_request() {
 
 #[tokio::test]
 async fn serve_without_configuration_names_the_missing_variables() {
-    let output = Command::new(BINARY_PATH).arg("serve").env_clear().output().await.unwrap();
+    let output = Command::new(BINARY_PATH)
+        .arg("serve")
+        .env_clear()
+        .output()
+        .await
+        .unwrap();
 
     assert_eq!(output.status.code(), Some(1));
     assert!(String::from_utf8_lossy(&output.stderr).contains("ZUR_TOKEN_SECRET is not set"));

@@ -68,9 +68,12 @@ impl ProductionServer {
 
         let base_url: Url = format!("https://{address}").parse().unwrap();
         let certificate = reqwest::Certificate::from_der(identity.cert.der()).unwrap();
-        let builder = reqwest::Client::builder().no_proxy().tls_certs_only([certificate]);
+        let builder = reqwest::Client::builder()
+            .no_proxy()
+            .tls_certs_only([certificate]);
         let http_client = builder.build().unwrap();
-        app.provider.set_webhook_target(http_client.clone(), &base_url);
+        app.provider
+            .set_webhook_target(http_client.clone(), &base_url);
         Self {
             anonymous: ApiClient::new(http_client, base_url.clone(), Arc::new(SystemClock)),
             base_url,
@@ -82,11 +85,17 @@ impl ProductionServer {
 
     /// Signs in with the code that reaches the SMTP listener, and also returns that code.
     pub async fn sign_in(&mut self, phone: &str) -> (Member, String) {
-        let request = self.anonymous.post("/auth/request-code", json!({ "phone": phone }));
+        let request = self
+            .anonymous
+            .post("/auth/request-code", json!({ "phone": phone }));
         request.await.expect_success();
         let code = find_code_in_text(&self.smtp.mails.recv().await.unwrap().text).unwrap();
         let body = json!({ "phone": phone, "code": code, "device": "Test phone" });
-        let response = self.anonymous.post("/auth/verify", body).await.expect_success();
+        let response = self
+            .anonymous
+            .post("/auth/verify", body)
+            .await
+            .expect_success();
         let member = Member {
             id: get_string(&response["user"], "id").parse().unwrap(),
             phone: phone.to_owned(),

@@ -26,13 +26,23 @@ async fn send_push(platform: PushPlatform, logs: Value) -> (Result<(), PushError
     let (listener, url) = bind_listener("http").await;
     let (sender, mut requests) = mpsc::unbounded_channel();
     let handler = move |request: HttpRequest, Json(mut body): Json<Value>| {
-        body["authorization"] = json!(request.headers().get("authorization").unwrap().to_str().ok());
+        body["authorization"] = json!(
+            request
+                .headers()
+                .get("authorization")
+                .unwrap()
+                .to_str()
+                .ok()
+        );
         sender.send(body).unwrap();
         std::future::ready(Json(json!({ "counts": 1, "logs": logs, "success": "ok" })))
     };
     let relay =
         HttpServer::new(move || App::new().route("/api/push", web::post().to(handler.clone())));
-    let relay = relay.workers(1).disable_signals().listen(listener.into_std().unwrap());
+    let relay = relay
+        .workers(1)
+        .disable_signals()
+        .listen(listener.into_std().unwrap());
     tokio::spawn(relay.unwrap().run());
 
     let token = PushToken {
@@ -40,7 +50,9 @@ async fn send_push(platform: PushPlatform, logs: Value) -> (Result<(), PushError
         platform,
     };
     let data = json!({ "kind": "drawWon" });
-    let result = create_push_sender(url).send(&token, "Title", "Body", &data).await;
+    let result = create_push_sender(url)
+        .send(&token, "Title", "Body", &data)
+        .await;
     (result, requests.recv().await.unwrap())
 }
 

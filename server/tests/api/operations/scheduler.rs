@@ -9,7 +9,9 @@ const EVERY_SECOND: &str = "* * * * * *";
 const EVERY_LEAP_DAY: &str = "0 0 0 29 2 *";
 
 async fn start_scheduler(app: &TestApp, jobs: &'static [Job]) -> Scheduler {
-    Scheduler::start(app.state.clone().into_inner(), jobs).await.unwrap()
+    Scheduler::start(app.state.clone().into_inner(), jobs)
+        .await
+        .unwrap()
 }
 
 #[tokio::test]

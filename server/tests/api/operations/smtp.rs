@@ -58,7 +58,9 @@ async fn serve_session(
             recipient = address.trim_matches(['<', '>']).to_owned();
         }
         if recipient.starts_with(&REFUSED_PHONE[1..]) {
-            writer.write_all(format!("550 {recipient} is unknown\r\n").as_bytes()).await?;
+            writer
+                .write_all(format!("550 {recipient} is unknown\r\n").as_bytes())
+                .await?;
             continue;
         }
         if command == "DATA" {
@@ -102,7 +104,9 @@ async fn send_text(server_url: Url, phone: &str, text: &str) -> anyhow::Result<(
 async fn amharic_text_reaches_the_numbers_gateway_address() {
     let mut listener = SmtpListener::start().await;
 
-    send_text(listener.url, "0911234567", "የዙር ኮድዎ 123456 ነው።").await.unwrap();
+    send_text(listener.url, "0911234567", "የዙር ኮድዎ 123456 ነው።")
+        .await
+        .unwrap();
 
     let mail = listener.mails.recv().await.unwrap();
     assert_eq!(mail.recipient, "251911234567@sms.example");
@@ -113,9 +117,14 @@ async fn amharic_text_reaches_the_numbers_gateway_address() {
 async fn refusal_is_an_error_without_the_number() {
     let listener = SmtpListener::start().await;
 
-    let error = send_text(listener.url, REFUSED_PHONE, "text").await.unwrap_err();
+    let error = send_text(listener.url, REFUSED_PHONE, "text")
+        .await
+        .unwrap_err();
 
-    assert_eq!(format!("{error:#}"), "the SMTP server replied with code 550");
+    assert_eq!(
+        format!("{error:#}"),
+        "the SMTP server replied with code 550"
+    );
 }
 
 #[tokio::test]
@@ -134,7 +143,12 @@ async fn silent_server_times_out() {
     let (_listener, url) = bind_listener("smtp").await;
     let sender = create_sms_sender(url, Duration::from_millis(50));
 
-    let result = sender.send(&PhoneNumber::parse("0911234567").unwrap(), "text").await;
+    let result = sender
+        .send(&PhoneNumber::parse("0911234567").unwrap(), "text")
+        .await;
 
-    assert_eq!(result.unwrap_err().to_string(), "the SMTP server did not answer");
+    assert_eq!(
+        result.unwrap_err().to_string(),
+        "the SMTP server did not answer"
+    );
 }
