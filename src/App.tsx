@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { LockGate } from '@/components/lock/LockGate';
 import { ToastProvider } from '@/components/ui';
 import { useSessionStatus } from '@/hooks/auth/useSessionStatus';
 import { useRestoreLanguage } from '@/hooks/useLanguage';
@@ -13,6 +14,7 @@ import { useSessionEffects } from '@/hooks/useSessionEffects';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Adapters } from '@/platform/adapters';
 import { AdaptersContext } from '@/platform/AdaptersContext';
+import { LockScreen } from '@/screens/lock/LockScreen';
 import { createServices } from '@/store/createServices';
 import { useAppFonts } from '@/theme';
 
@@ -54,10 +56,12 @@ function AppContent(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <ToastProvider>
-      <RootNavigator status={status} />
-      {status === 'signedIn' && <SessionEffects />}
-    </ToastProvider>
+    <LockGate lockScreen={<LockScreen />}>
+      <ToastProvider>
+        <RootNavigator status={status} />
+        {status === 'signedIn' && <SessionEffects />}
+      </ToastProvider>
+    </LockGate>
   );
 }
 

@@ -5,6 +5,7 @@
 export const queryKeys = {
   currentUser: ['currentUser'],
   sessions: ['sessions'],
+  biometricEnrollment: ['biometricEnrollment'],
   deletionRequest: ['deletionRequest'],
   payoutAccount: ['payoutAccount'],
   dashboard: ['dashboard'],
@@ -61,6 +62,7 @@ export const TRANSIENT_QUERY_KEYS = [
   ['groups', 'joinCode'],
   ['payments', 'preview'],
   ['schedulePreview'],
+  queryKeys.biometricEnrollment,
   queryKeys.deletionRequest,
   queryKeys.review.all,
   queryKeys.sessions,

@@ -96,6 +96,9 @@ function LockoutCard({ unlockAt }: { unlockAt: string }): ReactElement {
           {t('auth.code.lockedUntil', { time: formatRecentTime(t, unlockAt) })}
         </Text>
         <Countdown target={unlockAt} variant="display" />
+        <Text variant="caption" color="muted">
+          {t('auth.code.timeLeft')}
+        </Text>
       </Stack>
     </Card>
   );

@@ -18,5 +18,6 @@ export function useCurrentUser(): UseQueryResult<User> {
     queryFn: async ({ signal }) => (await getProfile({ client, signal })).data,
     enabled: userId !== null,
     staleTime: STALE_TIME_MS,
+    refetchOnWindowFocus: 'always',
   });
 }

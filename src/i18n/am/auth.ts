@@ -20,6 +20,7 @@ export const auth: Translation<typeof english> = {
     resend: 'አዲስ ኮድ ይላክ',
     resendIn: 'አዲስ ኮድ በ{{time}}',
     resent: 'አዲስ ኮድ ተልኳል።',
+    timeLeft: 'የቀረው ጊዜ',
     lockedTitle: 'ብዙ የተሳሳቱ ኮዶች ገብተዋል',
     lockedUntil: 'መለያዎን ለመጠበቅ ይህ ቁጥር እስከ {{time}} ድረስ ተቆልፏል።',
   },
@@ -31,5 +32,12 @@ export const auth: Translation<typeof english> = {
     nameMissing: 'ስምዎን ያስገቡ።',
     languageLabel: 'ቋንቋ',
     languageHint: 'ለመተግበሪያው፣ ለማስታወሻዎችዎ እና ለደረሰኞችዎ።',
+  },
+  signOut: {
+    action: 'ይውጡ',
+    title: 'ከዙር መውጣት ይፈልጋሉ?',
+    message: 'መዝገቦችዎ ከዚህ ስልክ ይሰረዛሉ፤ ማስታወሻዎቹም ይቆማሉ። እቁቦችዎና ቁጠባዎ እንዳሉ ይቆያሉ።',
+    offline: 'ኢንተርኔት ስለሌለ ይህ ስልክ እስኪያስወግዱት ድረስ «የገቡባቸው ስልኮች» ውስጥ ይቆያል።',
+    confirm: 'ከዚህ ስልክ ይውጡ',
   },
 };

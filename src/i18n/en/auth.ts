@@ -17,6 +17,7 @@ export const auth = {
     resend: 'Send a new code',
     resendIn: 'New code in {{time}}',
     resent: 'A new code is on its way.',
+    timeLeft: 'Time left',
     lockedTitle: 'Too many wrong codes',
     lockedUntil: 'To protect your account, this number is locked until {{time}}.',
   },
@@ -28,5 +29,13 @@ export const auth = {
     nameMissing: 'Enter your name.',
     languageLabel: 'Language',
     languageHint: 'For the app, your reminders and your receipts.',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of Zur?',
+    message:
+      'Your records are removed from this phone and its reminders stop. Your groups and savings stay as they are.',
+    offline: "You're offline, so this phone stays under Active sessions until you remove it there.",
+    confirm: 'Sign out of this phone',
   },
 } as const;

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DeletionBlocker } from '@/api/generated/types.gen';
+import { ListCard, ListRow, Tile } from '@/components/ui';
+import { formatMoney } from '@/utils/money';
+import { joinDetails } from '@/utils/text';
+
+export function DeletionBlockers({ blockers }: { blockers: DeletionBlocker[] }): ReactElement {
+  return (
+    <ListCard>
+      {blockers.map((blocker) => (
+        <BlockerRow
+          key={blocker.kind === 'activeMembership' ? blocker.groupId : blocker.payoutId}
+          blocker={blocker}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+function BlockerRow({ blocker }: { blocker: DeletionBlocker }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (blocker.kind === 'unconfirmedPayout') {
+    return (
+      <ListRow
+        leading={<Tile icon="cash-outline" tone="gold" />}
+        title={joinDetails(formatMoney(t, blocker.amount), blocker.groupName)}
+        subtitle={t('settings.deletion.blockers.transfer')}
+        hasChevron
+        onPress={() => navigation.navigate('Payout', { payoutId: blocker.payoutId })}
+      />
+    );
+  }
+
+  const remedyBeforeStart = blocker.isOrganizer ? 'cancel' : 'leave';
+  const remedy = blocker.groupStatus === 'active' ? 'finish' : remedyBeforeStart;
+  return (
+    <ListRow
+      leading={<Tile icon="people-outline" tone="info" />}
+      title={blocker.groupName}
+      subtitle={t(`settings.deletion.blockers.${remedy}`)}
+      hasChevron
+      onPress={() => navigation.navigate('GroupDetail', { groupId: blocker.groupId })}
+    />
+  );
+}

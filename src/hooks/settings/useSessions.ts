@@ -1,0 +1,32 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { listSessions, revokeSession } from '@/api/generated/sdk.gen';
+import type { Session } from '@/api/generated/types.gen';
+import { queryKeys } from '@/api/queryKeys';
+import { useApiClient } from '@/hooks/useApiClient';
+
+const MAXIMUM_PAGE_SIZE = 200;
+
+export function useSessions(): UseQueryResult<Session[]> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: queryKeys.sessions,
+    queryFn: async ({ signal }) =>
+      (await listSessions({ client, signal, query: { limit: MAXIMUM_PAGE_SIZE } })).data.items,
+  });
+}
+
+export function useRevokeSession(): UseMutationResult<unknown, Error, string> {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (id) => revokeSession({ client, path: { id } }),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.sessions }),
+  });
+}

@@ -1,0 +1,93 @@
+import { createOpenGroup, createStartedGroup } from '../support/groups';
+import { createMember, createSession } from '../support/members';
+import { expect, test } from '../support/screenshots';
+
+const LONG_NAME = 'Woizero Selamawit Tesfamariam Gebreegziabher Haileselassie';
+
+test('settings and sheets', async ({ page, server, openApp, capture }) => {
+  await openApp({ member: await createMember(server) });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText('Show my number')).toBeVisible();
+  await capture('settings');
+  await capture('settings-end', { isScrolledToEnd: true });
+
+  const sheets = {
+    name: 'Change my name',
+    reminders: 'Reminders',
+    export: 'Export my data',
+    'sign-out': 'Sign out',
+  };
+  for (const [name, buttonName] of Object.entries(sheets)) {
+    await page.getByRole('button', { name: buttonName }).click();
+    await capture(`sheet-${name}`);
+    await page.getByRole('button', { name: 'Close' }).click();
+  }
+
+  await page.getByRole('button', { name: 'How an equb works' }).click();
+  await capture('guide');
+});
+
+test('offline with a long name', async ({ context, page, server, openApp, capture }) => {
+  await openApp({ member: await createMember(server, LONG_NAME) });
+  await page.evaluate(() => Object.assign(window.zur, { isBiometricsEnrolled: false }));
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText('Show my number')).toBeVisible();
+  await context.setOffline(true);
+  await capture('settings-offline');
+});
+
+test('sessions', async ({ page, server, openApp, capture }) => {
+  const member = await createMember(server);
+  await createSession(server, member.phone, 'TECNO Spark 20 Pro Plus');
+  await openApp({ member });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Active sessions' }).click();
+  await expect(page.getByText('This phone')).toBeVisible();
+  await capture('sessions');
+
+  await page.getByRole('button', { name: 'Sign out TECNO' }).click();
+  await capture('sessions-revoke');
+});
+
+test('deletion', async ({ page, server, openApp, capture }) => {
+  await openApp({ member: await createMember(server) });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await page.getByRole('button', { name: 'Request deletion' }).click();
+  await capture('deletion-confirm');
+
+  await page.getByRole('button', { name: 'Yes, delete my account' }).click();
+  await expect(page.getByRole('button', { name: 'Keep my account' })).toBeVisible();
+  await capture('deletion-scheduled');
+});
+
+test('blocked deletion', async ({ page, server, openApp, capture }) => {
+  const member = await createMember(server);
+  await createStartedGroup(server, { organizer: member });
+  await createOpenGroup(server, { organizer: member, name: 'የቢሮ እቁብ' });
+  await openApp({ member });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expect(page.getByText('Still running')).toBeVisible();
+  await capture('deletion-blocked');
+});
+
+test('lock', async ({ page, server, openApp, capture }) => {
+  await openApp({ member: await createMember(server) });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.evaluate(() => Object.assign(window.zur, { biometricResult: 'success' }));
+  await page.getByRole('switch', { name: 'Fingerprint or face unlock' }).click();
+  await page.getByRole('switch', { name: 'Fingerprint or face unlock', checked: true }).waitFor();
+
+  await page.evaluate(() =>
+    Object.assign(window.zur, { biometricResult: 'failed' }).reopenAfterMinutes(6),
+  );
+  await expect(page.getByText("We couldn't recognize you")).toBeVisible();
+  await capture('lock-failed');
+
+  await page.evaluate(() =>
+    Object.assign(window.zur, { isBiometricsEnrolled: false }).reopenAfterMinutes(1),
+  );
+  await expect(page.getByText('no longer has a fingerprint')).toBeVisible();
+  await capture('lock-not-enrolled');
+});
