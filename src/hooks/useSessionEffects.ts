@@ -1,6 +1,8 @@
+import { useLiveEvents } from './rounds/useLiveEvents';
 import { useAccountLanguageSync } from './useLanguage';
 
 /** Runs what lasts for the whole signed-in session, whichever screen is shown. */
 export function useSessionEffects(): void {
   useAccountLanguageSync();
+  useLiveEvents();
 }

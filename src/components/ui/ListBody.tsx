@@ -76,9 +76,15 @@ function useListProps(
   };
 }
 
-function wrapRow(row: ReactNode, index: number, rowCount: number, isCard: boolean): ReactElement {
+function wrapRow(
+  row: ReactNode,
+  index: number,
+  rowCount: number,
+  isCard: boolean,
+  hasDivider = true,
+): ReactElement {
   return isCard ? (
-    <ListCardItem isFirst={index === 0} isLast={index === rowCount - 1}>
+    <ListCardItem isFirst={index === 0} isLast={index === rowCount - 1} hasDivider={hasDivider}>
       {row}
     </ListCardItem>
   ) : (
@@ -91,15 +97,19 @@ export function ListBody<Item>({
   onRefresh,
   pagination,
   isCard = false,
+  hasDividers,
   renderItem,
   ...listProps
-}: SharedListProps & Omit<FlatListProps<Item>, 'onRefresh'>): ReactElement {
+}: SharedListProps & { hasDividers?: boolean } & Omit<
+    FlatListProps<Item>,
+    'onRefresh'
+  >): ReactElement {
   const rowCount = listProps.data?.length ?? 0;
   return (
     <FlatList<Item>
       {...useListProps(onRefresh, pagination)}
       {...listProps}
-      renderItem={(info) => wrapRow(renderItem?.(info), info.index, rowCount, isCard)}
+      renderItem={(info) => wrapRow(renderItem?.(info), info.index, rowCount, isCard, hasDividers)}
     />
   );
 }
