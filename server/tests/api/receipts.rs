@@ -84,7 +84,7 @@ async fn english_receipt_has_the_names_and_amounts() {
         "ሰላም ተስፋዬ 1 Mar 2027, 09:00",
         "Merkato Traders 1 1 Mar 2027 1 500",
         "Bole Taxi Drivers 1 1 Mar 2027 1 200",
-        "የቢሮ እቁብ 1 1 Mar 2027 1 50.50",
+        "የቢሮ እቁብ (49.50 left) 1 1 Mar 2027 1 50.50",
         "Total 750.50",
     ]);
 }
@@ -102,7 +102,7 @@ async fn receipt_is_in_amharic_after_a_language_change() {
         "የክፍያ ደረሰኝ",
         "750.50 ብር",
         "Selam Tesfaye 1 ማርች 2027፣ 09:00",
-        "የቢሮ እቁብ 1 1 ማርች 2027 1 50.50",
+        "የቢሮ እቁብ (49.50 ቀሪ) 1 1 ማርች 2027 1 50.50",
         "ድምር 750.50",
     ]);
 }

@@ -86,7 +86,11 @@ async fn overpayments_and_refunds_are_totalled_outside_the_groups() {
 
     let text = download_statement(&fixture.member, START_DATE, START_DATE).await;
 
-    text.expect_texts(&["Overpayments and refunds 200 0 200", "Total 1,000 0 200"]);
+    text.expect_texts(&[
+        "Total 800 0 0",
+        "Paid above your dues Amount refunded",
+        "200 birr 200 birr",
+    ]);
 }
 
 #[tokio::test]

@@ -58,6 +58,6 @@ export function DocumentButtons({
 }
 
 const styles = StyleSheet.create({
-  halfWidth: { flexGrow: 1, minWidth: '45%' },
+  halfWidth: { flexGrow: 1, minWidth: '48%' },
   fullWidth: { width: '100%' },
 });

@@ -11,12 +11,9 @@ const MAXIMUM_LINE_COUNT = 4;
 const TILE_SIZE = 40;
 
 /** The first lines of a payment or a deduction. Its receipt has them all. */
-export function LedgerItemLines({ item }: { item: LedgerItem }): ReactElement | null {
+export function LedgerItemLines({ item }: { item: LedgerItem }): ReactElement {
   const { t } = useTranslation();
   const { lines, refundAmount } = item;
-  const partCount = lines.length + (refundAmount > 0 ? 1 : 0);
-  if (partCount === 0) return null;
-
   const hasSeveralGroups = lines.some((line) => line.groupId !== lines[0]?.groupId);
   const visibleLines =
     lines.length > MAXIMUM_LINE_COUNT ? lines.slice(0, MAXIMUM_LINE_COUNT - 1) : lines;
@@ -29,7 +26,7 @@ export function LedgerItemLines({ item }: { item: LedgerItem }): ReactElement | 
           key={`${line.groupId}/${line.roundNumber}`}
           label={hasSeveralGroups ? line.groupName : describeRound(t, line)}
           detail={hasSeveralGroups ? t('common.roundNumber', { number: line.roundNumber }) : null}
-          amount={partCount > 1 ? line.amount : null}
+          amount={line.amount}
         />
       ))}
       {hiddenLineCount > 0 && <Line label={t('ledger.moreLines', { count: hiddenLineCount })} />}
@@ -42,7 +39,7 @@ interface LineProps {
   label: string;
   /** Stays whole when a long `label` is shortened. */
   detail?: string | null;
-  amount?: number | null;
+  amount?: number;
 }
 
 function Line({ label, detail, amount }: LineProps): ReactElement {

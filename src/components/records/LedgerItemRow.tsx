@@ -44,6 +44,8 @@ export const LedgerItemRow = memo(function LedgerItemRow({
   const { kind, status, receiptId, payoutId } = item;
   const isUnsuccessful = status === 'failed' || status === 'expired';
   const isConfirmed = status === 'confirmed';
+  const isItemized = item.lines.length > 1 || item.refundAmount > 0;
+  const roundNumber = item.lines[0]?.roundNumber ?? item.roundNumber;
   const sign = isConfirmed ? AMOUNT_SIGNS[kind] : '';
 
   function openItem(): void {
@@ -58,9 +60,8 @@ export const LedgerItemRow = memo(function LedgerItemRow({
         leading={<Tile {...TILES[isUnsuccessful ? status : kind]} />}
         title={getTitle(t, item)}
         subtitle={joinDetails(
-          kind === 'payout' && item.roundNumber !== null
-            ? t('common.roundNumber', { number: item.roundNumber })
-            : formatTime(item.occurredAt),
+          kind !== 'payout' && formatTime(item.occurredAt),
+          !isItemized && roundNumber !== null && t('common.roundNumber', { number: roundNumber }),
           isUnsuccessful ? t('ledger.duesUnchanged') : item.receiptNumber,
         )}
         trailing={
@@ -76,7 +77,7 @@ export const LedgerItemRow = memo(function LedgerItemRow({
           </>
         }
       />
-      <LedgerItemLines item={item} />
+      {isItemized && <LedgerItemLines item={item} />}
     </Touchable>
   );
 });

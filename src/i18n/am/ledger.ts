@@ -24,8 +24,8 @@ export const ledger: Translation<typeof english> = {
     lastThreeMonths: 'ያለፉት 3 ወራት',
     thisYear: 'ይህ ዓመት',
   },
-  firstDay: 'ከ',
-  lastDay: 'እስከ',
+  firstDay: 'መነሻ ቀን',
+  lastDay: 'መጨረሻ ቀን',
   showDates: 'እነዚህን ቀኖች ያሳዩ',
   empty: {
     title: 'በመዝገብዎ እስካሁን ምንም የለም',

@@ -7,7 +7,7 @@ pub struct Color(u32);
 pub const GREEN: Color = Color(0x1A6B3C);
 pub const DEEP_GREEN: Color = Color(0x0F3D24);
 pub const GREEN_TINT: Color = Color(0xEAF3DE);
-pub const SAGE: Color = Color(0x7FA88C);
+pub const SAGE: Color = Color(0x7FA088);
 pub const GOLD: Color = Color(0xF5A623);
 pub const WHITE: Color = Color(0xFFFFFF);
 pub const SURFACE: Color = Color(0xF5F5F0);

@@ -15,7 +15,7 @@ pub const BLOCK_SPACING: f32 = 24.0;
 pub const CAPTION_STYLE: TextStyle = TextStyle::new(Regular, 9.0, MUTED_TEXT);
 
 const CARD_PADDING: f32 = 16.0;
-/// Keeps a heading on the same page as the start of its table.
+/// Fits a heading with the start of its table, or one row of fields.
 const MIN_SECTION_HEIGHT: f32 = 110.0;
 
 pub struct Document {
@@ -57,8 +57,9 @@ impl Document {
         self.top = self.letterhead.draw_continuation_header(&mut self.page);
     }
 
-    /// A card of `(label, value)` pairs in two columns, for the top of the first page.
+    /// A card of `(label, value)` pairs in two columns.
     pub fn add_fields(&mut self, fields: &[(&str, String)]) {
+        self.start_section();
         let value_style = TextStyle::new(Bold, 10.5, TEXT);
         let column_width = (CONTENT_WIDTH - CARD_PADDING) / 2.0;
 
@@ -92,10 +93,14 @@ impl Document {
         self.top = row_top + BLOCK_SPACING;
     }
 
-    pub fn add_heading(&mut self, text: &str) {
+    fn start_section(&mut self) {
         if !self.has_space(MIN_SECTION_HEIGHT) {
             self.start_page();
         }
+    }
+
+    pub fn add_heading(&mut self, text: &str) {
+        self.start_section();
         let style = TextStyle::new(Bold, 12.5, TEXT);
         self.page.draw_text(text, MARGIN, self.top + 12.0, style);
         self.top += 22.0;

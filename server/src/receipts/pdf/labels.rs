@@ -2,10 +2,10 @@
 
 use chrono::{Datelike, NaiveDate};
 
-use crate::domain::{Language, Timestamp, Timezone};
+use crate::domain::{Language, Santim, Timestamp, Timezone};
 
 pub struct Labels {
-    pub birr: &'static str,
+    birr: &'static str,
     pub payment_receipt: &'static str,
     pub payout_receipt: &'static str,
     pub refund_receipt: &'static str,
@@ -35,6 +35,7 @@ pub struct Labels {
     pub paid: &'static str,
     pub deducted: &'static str,
     pub received: &'static str,
+    pub left_to_pay: &'static str,
     pub total: &'static str,
     pub payment: &'static str,
     pub deduction: &'static str,
@@ -43,7 +44,6 @@ pub struct Labels {
     pub pot: &'static str,
     pub overdue_dues: &'static str,
     pub overpayment: &'static str,
-    pub overpayments_and_refunds: &'static str,
     pub overpayment_note: &'static str,
     pub deduction_note: &'static str,
     pub refund_note: &'static str,
@@ -61,6 +61,10 @@ impl Labels {
             Language::En => &ENGLISH,
             Language::Am => &AMHARIC,
         }
+    }
+
+    pub fn format_money(&self, amount: Santim) -> String {
+        format!("{amount} {}", self.birr)
     }
 
     pub fn format_date(&self, date: NaiveDate) -> String {
@@ -112,6 +116,7 @@ static ENGLISH: Labels = Labels {
     paid: "Paid",
     deducted: "Deducted",
     received: "Received",
+    left_to_pay: "left",
     total: "Total",
     payment: "Payment",
     deduction: "Deduction",
@@ -120,7 +125,6 @@ static ENGLISH: Labels = Labels {
     pot: "Pot",
     overdue_dues: "Overdue dues",
     overpayment: "Paid above your dues",
-    overpayments_and_refunds: "Overpayments and refunds",
     overpayment_note: "What you paid above your dues is refunded to your payout account.",
     deduction_note: "Your overdue dues in this group were paid from the pot.",
     refund_note: "This is the part of your payment that was above your dues.",
@@ -165,6 +169,7 @@ static AMHARIC: Labels = Labels {
     paid: "የከፈሉት",
     deducted: "የተቀነሰ",
     received: "የተቀበሉት",
+    left_to_pay: "ቀሪ",
     total: "ድምር",
     payment: "ክፍያ",
     deduction: "ቅናሽ",
@@ -173,7 +178,6 @@ static AMHARIC: Labels = Labels {
     pot: "የእቁቡ ገንዘብ",
     overdue_dues: "ጊዜው ያለፈበት መዋጮ",
     overpayment: "ከመዋጮ በላይ የተከፈለ",
-    overpayments_and_refunds: "ትርፍ ክፍያና ተመላሽ",
     overpayment_note: "ከመዋጮዎ በላይ የከፈሉት ወደ መቀበያ ሂሳብዎ ይመለሳል።",
     deduction_note: "በዚህ እቁብ ጊዜው ያለፈበት መዋጮዎ ከእቁቡ ገንዘብ ተከፍሏል።",
     refund_note: "ይህ ከመዋጮዎ በላይ የከፈሉት ገንዘብ ነው።",

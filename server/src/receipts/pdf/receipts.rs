@@ -24,7 +24,13 @@ pub fn lay_out_payment(
 
     let mut table = start_line_table(&mut document, labels.split_heading, labels.group, labels);
     for line in &payment.lines {
-        add_line(&mut table, &line.group_name, line, line.amount, labels);
+        let description = match line.round_balance {
+            Some(balance) if balance > Santim::ZERO => {
+                format!("{} ({balance} {})", line.group_name, labels.left_to_pay)
+            }
+            _ => line.group_name.clone(),
+        };
+        add_line(&mut table, &description, line, line.amount, labels);
     }
     let has_refund = payment.refund_amount > Santim::ZERO;
     if has_refund {
@@ -98,7 +104,7 @@ pub fn lay_out_refund(
 fn create_headline(label: &'static str, amount: Santim, labels: &Labels) -> Headline {
     Headline {
         label,
-        text: format!("{amount} {}", labels.birr),
+        text: labels.format_money(amount),
         size: 30.0,
     }
 }

@@ -41,12 +41,12 @@ pub fn lay_out_statement(
     document
 }
 
-fn sum_amounts(rows: &[&StatementRow], kinds: &[LedgerItemKind]) -> String {
-    let matching_rows = rows.iter().filter(|row| kinds.contains(&row.kind));
-    let amount: Santim = matching_rows.map(|row| row.amount).sum();
-    amount.to_string()
+fn sum_amounts(rows: &[&StatementRow], kind: LedgerItemKind) -> Santim {
+    let matching_rows = rows.iter().filter(|row| row.kind == kind);
+    matching_rows.map(|row| row.amount).sum()
 }
 
+/// Like the ledger's totals, these keep overpayments and refunds out of paid and received.
 fn add_group_totals(document: &mut Document, rows: &[StatementRow], labels: &Labels) {
     // Two groups can have the same name.
     let mut rows_by_group: BTreeMap<(&str, Uuid), Vec<&StatementRow>> = BTreeMap::new();
@@ -69,18 +69,28 @@ fn add_group_totals(document: &mut Document, rows: &[StatementRow], labels: &Lab
     ];
     let mut table = Table::start(document, labels.totals_heading, columns);
     let sum_columns = |rows: &[&StatementRow]| {
-        [&[Payment][..], &[Deduction], &[Payout, Refund]].map(|kinds| sum_amounts(rows, kinds))
+        [Payment, Deduction, Payout].map(|kind| sum_amounts(rows, kind).to_string())
     };
-    let named_rows = rows_by_group
-        .iter()
-        .map(|((name, _), rows)| (*name, rows))
-        .chain([(labels.overpayments_and_refunds, &rows_without_group)]);
-    for (name, rows) in named_rows.filter(|(_, rows)| !rows.is_empty()) {
+    for ((name, _), rows) in &rows_by_group {
         let [paid, deducted, received] = sum_columns(rows);
         table.add_row([name, &paid, &deducted, &received]);
     }
-    let [paid, deducted, received] = sum_columns(&Vec::from_iter(rows));
+    let group_rows: Vec<&StatementRow> = rows_by_group.into_values().flatten().collect();
+    let [paid, deducted, received] = sum_columns(&group_rows);
     table.end_with_total([labels.total, &paid, &deducted, &received]);
+
+    if !rows_without_group.is_empty() {
+        let fields = [
+            (labels.overpayment, Payment),
+            (labels.amount_refunded, Refund),
+        ];
+        document.add_fields(&fields.map(|(label, kind)| {
+            (
+                label,
+                labels.format_money(sum_amounts(&rows_without_group, kind)),
+            )
+        }));
+    }
 }
 
 fn add_rows(document: &mut Document, rows: &[StatementRow], labels: &Labels) {
