@@ -18,19 +18,31 @@ CREATE TABLE statements (
 
 CREATE INDEX statement_receipts_by_user ON receipts (user_id, issued_at) WHERE kind = 'statement';
 
--- For the ledger.
 CREATE INDEX unsuccessful_payments_by_user ON payments (user_id, created_at)
     WHERE status IN ('failed', 'expired');
-CREATE INDEX allocations_by_due ON allocations (due_id, amount);
 
--- Filter it by user_id and group_id. CROSS JOIN fixes the join order, so that the work is bounded by
--- the member's dues in that group and not by all of the member's payments.
-CREATE VIEW applied_allocations AS
-SELECT dues.user_id, dues.group_id, allocations.payment_id, payments.confirmed_at, allocations.amount
-FROM dues
-CROSS JOIN allocations ON allocations.due_id = dues.id
-CROSS JOIN payments ON payments.id = allocations.payment_id
-WHERE payments.status = 'confirmed';
+-- Each group's part of each confirmed payment, so that the ledger of one group is one range. It is
+-- derived from allocations, which are final once the payment's receipt is issued.
+CREATE TABLE group_payments (
+    user_id BLOB NOT NULL,
+    group_id BLOB NOT NULL,
+    confirmed_at INTEGER NOT NULL,
+    payment_id BLOB NOT NULL,
+    amount INTEGER NOT NULL CHECK (amount > 0),
+    PRIMARY KEY (user_id, group_id, confirmed_at, payment_id)
+) STRICT, WITHOUT ROWID;
+
+CREATE TRIGGER insert_group_payments AFTER INSERT ON receipts WHEN NEW.kind = 'payment'
+BEGIN
+    INSERT INTO group_payments (user_id, group_id, confirmed_at, payment_id, amount)
+    SELECT payments.user_id, dues.group_id, payments.confirmed_at, payments.id,
+           sum(allocations.amount)
+    FROM payments
+    JOIN allocations ON allocations.payment_id = payments.id
+    JOIN dues ON dues.id = allocations.due_id
+    WHERE payments.id = NEW.ref_id
+    GROUP BY dues.group_id;
+END;
 
 -- Payouts and refunds, and one item for the deductions from each pot, dated at its draw.
 CREATE VIEW payout_ledger_items AS

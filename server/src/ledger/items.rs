@@ -129,11 +129,10 @@ pub(super) async fn list_group_payments(
                   0 AS "refund_amount!: Santim",
                   receipts.id AS "receipt_id?", receipts.number AS "receipt_number?"
            FROM (
-               SELECT payment_id AS id, confirmed_at, sum(amount) AS amount
-               FROM applied_allocations
+               SELECT payment_id AS id, confirmed_at, amount
+               FROM group_payments
                WHERE user_id = ?1 AND group_id = ?2
                  AND confirmed_at >= ?3 AND (confirmed_at, payment_id) < (?4, ?5)
-               GROUP BY confirmed_at, payment_id
                ORDER BY confirmed_at DESC, payment_id DESC LIMIT ?6
            ) AS page
            LEFT JOIN receipts ON receipts.ref_id = page.id"#,

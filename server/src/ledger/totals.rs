@@ -32,7 +32,7 @@ pub(super) async fn get_totals(
                    THEN (SELECT sum(captured_amount - refund_amount) FROM payments
                          WHERE user_id = ?1 AND status = 'confirmed'
                            AND confirmed_at >= ?3 AND confirmed_at < ?4)
-                   ELSE (SELECT sum(amount) FROM applied_allocations
+                   ELSE (SELECT sum(amount) FROM group_payments
                          WHERE user_id = ?1 AND group_id = ?2
                            AND confirmed_at >= ?3 AND confirmed_at < ?4)
                END, 0) AS "paid_amount!: Santim",
