@@ -1,6 +1,6 @@
 const MAX_PAGE_SIZE = 200;
 
-interface Page<Item> {
+export interface Page<Item> {
   items: Item[];
   nextCursor?: string | null;
 }

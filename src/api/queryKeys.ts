@@ -10,7 +10,13 @@ export const queryKeys = {
   payoutAccount: ['payoutAccount'],
   dashboard: ['dashboard'],
   dues: ['dues'],
-  reminders: ['reminders'],
+  reminders: ['dues', 'reminders'],
+  pushRegistration: ['pushRegistration'],
+  device: {
+    all: ['device'],
+    notificationPermission: ['device', 'notificationPermission'],
+    notificationOffer: ['device', 'notificationOffer'],
+  },
   groups: {
     all: ['groups'],
     mine: ['groups', 'mine'],
@@ -51,8 +57,10 @@ export const queryKeys = {
   review: {
     all: ['review'],
     groups: ['review', 'groups'],
-    payouts: ['review', 'payouts'],
-    refunds: ['review', 'refunds'],
+    payouts: (filters: object) => ['review', 'payouts', filters],
+    payoutTotals: ['review', 'payoutTotals'],
+    payout: (payoutId: string) => ['review', 'payout', payoutId],
+    auditLog: ['review', 'auditLog'],
   },
 } as const;
 
@@ -64,6 +72,7 @@ export const TRANSIENT_QUERY_KEYS = [
   ['schedulePreview'],
   queryKeys.biometricEnrollment,
   queryKeys.deletionRequest,
+  queryKeys.device.all,
   queryKeys.review.all,
   queryKeys.sessions,
 ] as const;

@@ -1,8 +1,10 @@
 import { useLiveEvents } from './rounds/useLiveEvents';
+import { useNotificationDelivery } from './notifications/useNotificationDelivery';
 import { useAccountLanguageSync } from './useLanguage';
 
 /** Runs what lasts for the whole signed-in session, whichever screen is shown. */
 export function useSessionEffects(): void {
   useAccountLanguageSync();
   useLiveEvents();
+  useNotificationDelivery();
 }

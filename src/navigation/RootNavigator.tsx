@@ -28,6 +28,7 @@ import type { RootStackParamList } from '@/types/navigation';
 
 import { useDeepLinks } from './deepLinks';
 import { navigationRef } from './navigationRef';
+import { useNotificationTaps } from './notificationTaps';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -39,7 +40,9 @@ interface RootNavigatorProps {
 export function RootNavigator({ status }: RootNavigatorProps): ReactElement {
   const { colors, isDark } = useTheme();
   const [isReady, setIsReady] = useState(false);
-  useDeepLinks(isReady && status === 'signedIn');
+  const canOpenScreens = isReady && status === 'signedIn';
+  useDeepLinks(canOpenScreens);
+  useNotificationTaps(canOpenScreens);
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationTheme = {

@@ -10,6 +10,7 @@ export * from './CodeInput';
 export * from './ConfirmSheet';
 export * from './CopyButton';
 export * from './Countdown';
+export * from './DayListBody';
 export * from './EmptyState';
 export * from './Field';
 export * from './Header';

@@ -1,4 +1,91 @@
 import type { notifications as english } from '@/i18n/en/notifications';
 import type { Translation } from '@/i18n/types';
 
-export const notifications: Translation<typeof english> = {};
+export const notifications: Translation<typeof english> = {
+  title: 'ማሳወቂያዎች',
+  channelName: 'ማስታወሻዎችና ውጤቶች',
+  unreadCount_one: '{{count}} ያልተነበበ',
+  unreadCount_other: '{{count}} ያልተነበቡ',
+  unread: 'ያልተነበበ',
+  markAllRead: 'ሁሉንም እንደተነበበ ያድርጉ',
+  empty: {
+    title: 'እስካሁን ምንም የለም',
+    message: 'ማስታወሻዎች፣ የዕጣ ውጤቶችና የክፍያዎ መረጃዎች እዚህ ይታያሉ።',
+    action: 'ወደ እቁቦቼ',
+  },
+  permission: {
+    offerTitle: 'መዋጮ እንዳያመልጥዎ',
+    offerMessage: 'የመክፈያ ጊዜ ሲደርስ ዙር ያስታውስዎ።',
+    enable: 'ማሳወቂያዎችን ያብሩ',
+    deniedTitle: 'ማሳወቂያዎች ጠፍተዋል',
+    deniedMessage: 'ማስታወሻዎች የሚታዩት እዚህ ብቻ ስለሆነ መዋጮ ሊያመልጥዎ ይችላል።',
+    openSettings: 'የስልኩን ቅንብሮች ይክፈቱ',
+  },
+  actions: {
+    pay: 'አሁን ይክፈሉ',
+    viewReceipt: 'ደረሰኝ ይመልከቱ',
+    viewDraw: 'ዕጣውን ይመልከቱ',
+    viewPayout: 'ገንዘቡን ይከታተሉ',
+    viewAccount: 'ሂሳቡን ያረጋግጡ',
+    viewRequests: 'ጥያቄውን ይመልሱ',
+    viewTerms: 'ውሉን ይመልከቱ',
+    startGroup: 'እቁቡን ያስጀምሩ',
+  },
+  duesUpcoming: {
+    title: 'የመዋጮ ማስታወሻ',
+    message_one: '{{amount}} በ{{count}} እቁብ {{date}} ይከፈላል።',
+    message_other: '{{amount}} በ{{count}} እቁቦች {{date}} ይከፈላል።',
+  },
+  duesOverdue: {
+    title: 'ጊዜው ያለፈበት መዋጮ',
+    message_one: 'በ{{count}} እቁብ {{amount}} የመክፈያ ጊዜው አልፏል።',
+    message_other: 'በ{{count}} እቁቦች {{amount}} የመክፈያ ጊዜው አልፏል።',
+  },
+  paymentConfirmed: {
+    title: 'ክፍያው ተረጋግጧል',
+    message: '{{amount}} ደርሶናል።',
+    messageWithRefund: '{{amount}} ደርሶናል። ትርፉ {{refundAmount}} ይመለስልዎታል።',
+  },
+  paymentFailed: {
+    title: 'ክፍያው አልተሳካም',
+    message: 'የ{{amount}} ክፍያዎ አልተሳካም። መዋጮዎ አልተቀየረም።',
+  },
+  paymentExpired: {
+    title: 'የክፍያው ጊዜ አልፏል',
+    message: 'የ{{amount}} ክፍያዎ በጊዜው አልተጠናቀቀም።',
+  },
+  drawWon: {
+    title: 'ዕጣው ደርሶዎታል!',
+    message: 'የ{{groupName}} ዙር {{number}} የእርስዎ ነው። {{amount}} ይቀበላሉ።',
+  },
+  roundDrawn: 'የዙር {{number}} ዕጣ ለድርሻ {{shareIndex}} ወጥቷል።',
+  payoutTitles: { pot: 'የእቁብ ገንዘብዎ', refund: 'ተመላሽ ገንዘብዎ' },
+  payoutEvents: {
+    held: '{{amount}} ለጊዜው ታግዷል። ምክንያቱን ከፍተው ይመልከቱ።',
+    released: 'የ{{amount}} እገዳ ተነስቷል።',
+    sent: '{{amount}} እየተላከልዎ ነው።',
+    transferFailed: 'የ{{amount}} ዝውውር አልተሳካም። የመቀበያ ሂሳብዎን ያረጋግጡ።',
+    confirmed: '{{amount}} ተረጋግጧል። ደረሰኝዎ ዝግጁ ነው።',
+  },
+  payoutAccountChanged: {
+    title: 'የመቀበያ ሂሳብ ተቀይሯል',
+    message: 'የቀየሩት እርስዎ ካልሆኑ በ24 ሰዓት ውስጥ መልሰው ይቀይሩት።',
+  },
+  groupEvents: {
+    approved: 'እቁብዎ ተረጋግጦ ክፍት ሆኗል።',
+    rejected: 'እቁብዎ ማስተካከያ ያስፈልገዋል።',
+    joinRequested: 'የእርስዎን መልስ የሚጠብቅ ጥያቄ አለ።',
+    memberJoined: 'አዲስ አባል ተቀላቅሏል።',
+    memberLeft: 'አንድ አባል ወጥቷል።',
+    sharesChanged: 'አንድ አባል ድርሻውን ቀይሯል።',
+    filled: 'ሁሉም ድርሻዎች ተይዘዋል።',
+    requestApproved: 'ጥያቄዎ ተቀባይነት አግኝቷል።',
+    requestDeclined: 'ጥያቄዎ ተቀባይነት አላገኘም።',
+    memberRemoved: 'ሰብሳቢው ከእቁቡ አስወጥቶዎታል።',
+    termsChanged: 'እባክዎ አዲሱን ውል ይመልከቱ።',
+    startPostponed: 'የመጀመሪያው ቀን ተራዝሟል።',
+    started: 'እቁብዎ ተጀምሯል።',
+    cancelled: 'እቁቡ ተሰርዟል።',
+    completed: 'ሁሉም ድርሻዎች ዕጣ ደርሷቸዋል።',
+  },
+};

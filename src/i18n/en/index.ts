@@ -15,6 +15,7 @@ import { pay } from './pay';
 import { payouts } from './payouts';
 import { receipts } from './receipts';
 import { review } from './review';
+import { reviewQueue } from './reviewQueue';
 import { settings } from './settings';
 
 export const en = {
@@ -35,5 +36,6 @@ export const en = {
   payouts,
   receipts,
   review,
+  reviewQueue,
   settings,
 };

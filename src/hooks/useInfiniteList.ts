@@ -1,0 +1,34 @@
+import {
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import type { Client } from '@/api/generated/client';
+import type { Page } from '@/api/pagination';
+
+import { useApiClient } from './useApiClient';
+
+interface PageRequest {
+  client: Client;
+  signal: AbortSignal;
+  query: { cursor?: string };
+}
+
+/** Loads a list page by page, as one array. After a change of key, it shows the old items meanwhile. */
+export function useInfiniteList<Item>(
+  queryKey: QueryKey,
+  fetchPage: (request: PageRequest) => Promise<{ data: Page<Item> }>,
+): UseInfiniteQueryResult<Item[]> {
+  const client = useApiClient();
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: async ({ signal, pageParam: cursor }) =>
+      (await fetchPage({ client, signal, query: { cursor } })).data,
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+    placeholderData: keepPreviousData,
+  });
+}

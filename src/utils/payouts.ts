@@ -1,0 +1,18 @@
+import type { TFunction } from 'i18next';
+
+import type { Payout, PayoutStatus } from '@/api/generated/types.gen';
+
+import { joinDetails } from './text';
+
+export type PayoutStage = PayoutStatus | 'held';
+
+export function getPayoutStage({ status, holdReason }: Payout): PayoutStage {
+  return holdReason === null ? status : 'held';
+}
+
+/** `Merkato Traders · Round 4` for a pot, and `Refund` for a refund. */
+export function formatPayoutSource(t: TFunction, { groupName, roundNumber }: Payout): string {
+  return roundNumber === null
+    ? t('payouts.kinds.refund')
+    : joinDetails(groupName, t('common.roundNumber', { number: roundNumber }));
+}
