@@ -62,6 +62,7 @@ impl PaymentPlan {
         for due in &self.allocated_dues {
             hasher.update(due.due_id.as_bytes());
             hasher.update(due.amount.0.to_be_bytes());
+            hasher.update(due.round_balance.0.to_be_bytes());
         }
         hex::encode(hasher.finalize())
     }

@@ -1,0 +1,195 @@
+use chrono::TimeDelta;
+use serde_json::json;
+use zur_test_support::{ProviderBehavior, ProviderOutcome};
+
+use super::scenario::{INITIAL_BALANCES, Scenario};
+use crate::helpers::get_string;
+
+const PAYMENT_LIFETIME: TimeDelta = TimeDelta::minutes(30);
+const CHECK_PERIOD: TimeDelta = TimeDelta::hours(72);
+const SECOND: TimeDelta = TimeDelta::seconds(1);
+
+#[tokio::test]
+async fn payment_stays_initiated_until_30_minutes_have_passed() {
+    let scenario = Scenario::create().await;
+    let payment = scenario.create_overdue_payment().await;
+
+    scenario
+        .app
+        .advance_time_and_run_jobs(PAYMENT_LIFETIME - SECOND)
+        .await;
+    assert_eq!(
+        scenario.reload_payment(&payment).await["status"],
+        "initiated"
+    );
+    scenario.app.advance_time_and_run_jobs(SECOND).await;
+    assert_eq!(scenario.reload_payment(&payment).await["status"], "expired");
+    scenario.app.assert_ledger_is_clean().await;
+}
+
+#[tokio::test]
+async fn expiry_removes_the_allocations_and_notifies_once() {
+    let scenario = Scenario::create().await;
+    let payment = scenario.create_overdue_payment().await;
+    for _ in 0..2 {
+        scenario
+            .app
+            .advance_time_and_run_jobs(PAYMENT_LIFETIME)
+            .await;
+    }
+
+    assert_eq!(
+        scenario.reload_payment(&payment).await["allocations"],
+        json!([])
+    );
+    assert_eq!(scenario.list_balances().await, INITIAL_BALANCES);
+    assert_eq!(
+        scenario.list_payment_notification_kinds().await,
+        ["paymentExpired"]
+    );
+    scenario.app.assert_ledger_is_clean().await;
+}
+
+#[tokio::test]
+async fn confirmation_after_expiry_is_credited_to_the_chosen_dues() {
+    let scenario = Scenario::create().await;
+    let body = json!({ "dueIds": [scenario.due_ids[2]] });
+    let payment = scenario.payer.create_payment(body).await;
+    scenario
+        .app
+        .advance_time_and_run_jobs(PAYMENT_LIFETIME)
+        .await;
+
+    assert_eq!(
+        scenario.confirm_payment(&payment).await["status"],
+        "confirmed"
+    );
+    assert_eq!(scenario.list_balances().await, [50_000, 30_000, 0, 30_000]);
+    scenario.app.assert_ledger_is_clean().await;
+}
+
+#[tokio::test]
+async fn status_query_before_expiry_recovers_a_lost_confirmation() {
+    let scenario = Scenario::create().await;
+    let payment = scenario.create_overdue_payment().await;
+    scenario.capture_payment(&payment, 50_000);
+    scenario
+        .app
+        .advance_time_and_run_jobs(PAYMENT_LIFETIME)
+        .await;
+
+    assert_eq!(
+        scenario.list_payment_notification_kinds().await,
+        ["paymentConfirmed"]
+    );
+    scenario.app.assert_ledger_is_clean().await;
+}
+
+#[tokio::test]
+async fn status_query_recovers_a_lost_failure() {
+    let scenario = Scenario::create().await;
+    let payment = scenario.create_overdue_payment().await;
+    let provider_ref = get_string(&payment, "providerRef");
+    let provider = &scenario.app.provider;
+    provider
+        .set_outcome(&provider_ref, ProviderOutcome::Failed)
+        .unwrap();
+    scenario.app.advance_time_and_run_jobs(SECOND * 10).await;
+
+    assert_eq!(scenario.reload_payment(&payment).await["status"], "failed");
+    scenario.app.assert_ledger_is_clean().await;
+}
+
+#[tokio::test]
+async fn capture_during_a_provider_outage_is_credited_after_expiry() {
+    let scenario = Scenario::create().await;
+    let payment = scenario.create_overdue_payment().await;
+    scenario.capture_payment(&payment, 50_000);
+    scenario.app.provider.set_behavior(ProviderBehavior::Fail);
+    scenario
+        .app
+        .advance_time_and_run_jobs(PAYMENT_LIFETIME)
+        .await;
+    scenario.app.provider.set_behavior(ProviderBehavior::Accept);
+    scenario.app.advance_time_and_run_jobs(CHECK_PERIOD).await;
+
+    let kinds = scenario.list_payment_notification_kinds().await;
+    assert_eq!(kinds, ["paymentExpired", "paymentConfirmed"]);
+    scenario.app.assert_ledger_is_clean().await;
+}
+
+#[tokio::test]
+async fn failed_payment_is_still_checked() {
+    let scenario = Scenario::create().await;
+    let payment = scenario.create_overdue_payment().await;
+    scenario.fail_payment(&payment).await;
+    scenario.capture_payment(&payment, 50_000);
+    scenario
+        .app
+        .advance_time_and_run_jobs(PAYMENT_LIFETIME)
+        .await;
+
+    assert_eq!(
+        scenario.reload_payment(&payment).await["status"],
+        "confirmed"
+    );
+    scenario.app.assert_ledger_is_clean().await;
+}
+
+#[tokio::test]
+async fn status_queries_back_off() {
+    let scenario = Scenario::create().await;
+    scenario.create_overdue_payment().await;
+    for _ in 0..8 {
+        scenario.app.advance_time_and_run_jobs(SECOND * 10).await;
+    }
+
+    // At 10, 20, 40 and 80 seconds.
+    assert_eq!(scenario.app.provider.get_status_query_count(), 4);
+    scenario.app.assert_ledger_is_clean().await;
+}
+
+#[tokio::test]
+async fn status_queries_end_72_hours_after_expiry() {
+    let scenario = Scenario::create().await;
+    scenario.create_overdue_payment().await;
+    scenario
+        .app
+        .advance_time_and_run_jobs(PAYMENT_LIFETIME + CHECK_PERIOD)
+        .await;
+    scenario
+        .app
+        .advance_time_and_run_jobs(TimeDelta::days(1))
+        .await;
+
+    assert_eq!(scenario.app.provider.get_status_query_count(), 1);
+    scenario.app.assert_ledger_is_clean().await;
+}
+
+#[tokio::test]
+async fn confirmed_payment_is_not_checked() {
+    let scenario = Scenario::create().await;
+    scenario.pay_amount(50_000).await;
+    scenario
+        .app
+        .advance_time_and_run_jobs(PAYMENT_LIFETIME)
+        .await;
+
+    assert_eq!(scenario.app.provider.get_status_query_count(), 0);
+    scenario.app.assert_ledger_is_clean().await;
+}
+
+#[tokio::test]
+async fn payment_without_a_checkout_expires_without_a_status_query() {
+    let scenario = Scenario::create().await;
+    scenario.app.provider.set_behavior(ProviderBehavior::Fail);
+    let payment = scenario.create_overdue_payment().await;
+    scenario
+        .app
+        .advance_time_and_run_jobs(PAYMENT_LIFETIME)
+        .await;
+
+    assert_eq!(scenario.reload_payment(&payment).await["status"], "expired");
+    assert_eq!(scenario.app.provider.get_status_query_count(), 0);
+    scenario.app.assert_ledger_is_clean().await;
+}
