@@ -10,6 +10,8 @@ export const queryKeys = {
   payoutAccount: ['payoutAccount'],
   dashboard: ['dashboard'],
   dues: ['dues'],
+  dueRounds: (groupId: string | undefined) => ['dues', 'rounds', { groupId }],
+  dueSummary: ['dues', 'summary'],
   reminders: ['dues', 'reminders'],
   pushRegistration: ['pushRegistration'],
   device: {
@@ -33,6 +35,7 @@ export const queryKeys = {
   },
   payments: {
     all: ['payments'],
+    previews: ['payments', 'preview'],
     preview: (selection: object) => ['payments', 'preview', selection],
     detail: (paymentId: string) => ['payments', 'detail', paymentId],
   },
@@ -68,7 +71,7 @@ export const queryKeys = {
 export const TRANSIENT_QUERY_KEYS = [
   ['groups', 'discover'],
   ['groups', 'joinCode'],
-  ['payments', 'preview'],
+  queryKeys.payments.previews,
   ['schedulePreview'],
   queryKeys.biometricEnrollment,
   queryKeys.deletionRequest,

@@ -7,6 +7,7 @@ export const USER_ID_KEY = 'userId';
 export const LOCK_ENABLED_KEY = 'isLockEnabled';
 export const NOTIFICATION_OFFER_ANSWERED_KEY = 'isNotificationOfferAnswered';
 export const QUERY_CACHE_KEY_PREFIX = 'queryCache:';
+export const PAYMENT_ATTEMPT_KEY = 'paymentAttempt';
 export const LANGUAGE_KEY = 'language';
 export const DRAW_COMMITMENTS_KEY_PREFIX = 'drawCommitments:';
 

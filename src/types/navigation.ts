@@ -30,7 +30,8 @@ export type RootStackParamList = {
   Invite: { groupId: string };
   ManageMembers: { groupId: string };
   JoinByCode: { code?: string } | undefined;
-  PaymentResult: { paymentId: string };
+  /** `checkoutUrl` opens the provider's page over the screen. */
+  PaymentResult: { paymentId: string; checkoutUrl?: string | null };
   Receipt: { receiptId: string };
   Statement: undefined;
   Draw: { roundId: string };

@@ -1,4 +1,83 @@
 import type { pay as english } from '@/i18n/en/pay';
 import type { Translation } from '@/i18n/types';
 
-export const pay: Translation<typeof english> = {};
+export const pay: Translation<typeof english> = {
+  title: 'መዋጮ ይክፈሉ',
+  modes: { dues: 'መዋጮ ይምረጡ', amount: 'መጠን ያስገቡ' },
+  allGroups: 'ሁሉም እቁቦች',
+  sections: { overdue: 'ጊዜው ያለፈበት', today: 'ዛሬ የሚከፈል', upcoming: 'ቀጣይ' },
+  selectAll: 'ሁሉንም ይምረጡ',
+  daysLate_one: '{{count}} ቀን ዘግይቷል',
+  daysLate_other: '{{count}} ቀናት ዘግይቷል',
+  ofAmount: 'ከ{{amount}}',
+  beingChecked: 'ክፍያ እየተረጋገጠ ነው',
+  nothingDueNow: 'አሁን የሚከፈል የለም። አስቀድመው መክፈል ይችላሉ።',
+  empty: {
+    title: 'የሚከፈል መዋጮ የለም',
+    message: 'አባል የሆኑበት እቁብ ሲጀመር መዋጮዎችዎ እዚህ ይታያሉ።',
+    settledMessage: 'የእቁቦችዎ ዙሮች በሙሉ ተከፍለዋል።',
+    groupMessage: 'በዚህ እቁብ ያልከፈሉት መዋጮ የለም።',
+    showAll: 'ሁሉንም እቁቦች ይመልከቱ',
+    discover: 'እቁቦችን ያስሱ',
+  },
+  amount: {
+    label: 'የሚከፍሉት መጠን',
+    overdue: 'ያለፈበት {{amount}}',
+    dueNow: 'የአሁን {{amount}}',
+    everything: 'ሁሉም {{amount}}',
+    hint: 'እንዴት እንደሚከፋፈል ለማየት መጠን ያስገቡ።',
+    offlineHint: 'ኢንተርኔት ሲመለስ ክፍፍሉ ይታያል።',
+  },
+  split: {
+    title: 'እንዴት እንደሚከፋፈል',
+    rule: 'መጀመሪያ ጊዜው ያለፈበት፣ ከዚያም ቀኑ የቀደመው።',
+    open: 'ክፍፍሉን ይመልከቱ',
+    overdue: 'ጊዜው ያለፈበት',
+    paidAhead: 'ቅድሚያ ክፍያ',
+    inFull: 'ሙሉ',
+    left: '{{amount}} ቀሪ',
+    showMore: 'ተጨማሪ ይመልከቱ ({{count}})',
+    deferred: 'አንድ ክፍያ መሸፈን የሚችለው እነዚህን መዋጮዎች ያህል ነው። ቀሪውን {{amount}} ወዲያውኑ ቀጥለው መክፈል ይችላሉ።',
+  },
+  button: { pay: 'ይክፈሉ', payAmount: '{{amount}} ይክፈሉ', payAnyway: 'ቢሆንም {{amount}} ይክፈሉ' },
+  offline: 'ኢንተርኔት የለም። ለመክፈል ግንኙነት ያስፈልጋል።',
+  pending: {
+    message: 'የ{{amount}} ክፍያዎ ገና አልተረጋገጠም።',
+    resume: 'ክፍያውን ይቀጥሉ',
+    overlapTitle: 'ሁለት ጊዜ እየከፈሉ ሊሆን ይችላል',
+    overlapMessage:
+      'ለእነዚህ መዋጮዎች የ{{amount}} ክፍያ ገና እየተረጋገጠ ነው። ሁለቱም ከተሳኩ ትርፉ አሁን ለሚከፈሉ ሌሎች መዋጮዎችዎ ይውላል፣ ቀሪው ይመለስልዎታል።',
+  },
+  result: {
+    loadingTitle: 'ክፍያ',
+    waiting: {
+      title: 'ማረጋገጫ በመጠባበቅ ላይ',
+      message: 'ክፍያውን በአቅራቢው ገጽ ላይ ያጠናቁ። ይህ ገጽ በራሱ ይታደሳል፤ ቢወጡም እናሳውቅዎታለን።',
+    },
+    confirmed: { title: 'ክፍያው ተረጋግጧል' },
+    failed: {
+      title: 'ክፍያው አልተሳካም',
+      message: 'አቅራቢው ይህን ክፍያ አላጠናቀቀም። መዋጮዎችዎ አልተቀየሩም። ከሂሳብዎ ገንዘብ ተቀንሶ ከሆነ አቅራቢው እንዳረጋገጠ ይቆጠርልዎታል።',
+    },
+    expired: {
+      title: 'የክፍያው ጊዜ አልፏል',
+      message: 'በ30 ደቂቃ ውስጥ አልተጠናቀቀም። መዋጮዎችዎ አልተቀየሩም። ከሂሳብዎ ገንዘብ ተቀንሶ ከሆነ አቅራቢው እንዳረጋገጠ ይቆጠርልዎታል።',
+    },
+    unopened: {
+      title: 'ክፍያው መጀመር አልቻለም',
+      message: 'የክፍያ አቅራቢው ምላሽ እየሰጠ አይደለም። ምንም ገንዘብ አልተቀነሰም፤ ያለ ስጋት እንደገና መሞከር ይችላሉ።',
+    },
+    timeLeft: 'ለመክፈል የቀረው ጊዜ',
+    openCheckout: 'የክፍያ ገጹን ይክፈቱ',
+    checkoutFailed: 'የክፍያ ገጹን መክፈት አልተቻለም። ስልክዎ የድር አሳሽ እንዳለው ያረጋግጡ።',
+    later: 'በኋላ ይመልከቱ',
+    tryAgain: 'እንደገና ይሞክሩ',
+    receipt: 'ደረሰኝ',
+    date: 'ቀን',
+    providerRef: 'የአቅራቢው መለያ ቁጥር',
+    refundTitle: '{{amount}} ይመለስልዎታል',
+    refundMessage: 'ክፍያው ሲደርስ መዋጮዎችዎ ከሚያስፈልጋቸው በላይ የሆነው ይህ ነው።',
+    followRefund: 'ተመላሹን ይከታተሉ',
+    amountDiffers: 'አቅራቢው በ{{requested}} ፈንታ {{captured}} ተቀብሏል።',
+  },
+};

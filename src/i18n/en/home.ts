@@ -1,1 +1,54 @@
-export const home = {} as const;
+export const home = {
+  greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  notifications: 'Notifications',
+  unreadNotifications: 'Notifications, {{count}} unread',
+  totalSaved: 'Total saved',
+  totalPaid: 'Total paid',
+  totalReceived: 'Total received',
+  totalOutstanding: 'Still to pay',
+  dueNow: {
+    title_one: 'Due now in {{count}} group',
+    title_other: 'Due now in {{count}} groups',
+    overdueCount: '{{count}} overdue',
+    payAll: 'Pay all at once',
+  },
+  paidUp: {
+    title: "You're all paid up",
+    message: 'Nothing is due today.',
+    settledMessage: 'Every round is paid.',
+    payAhead: 'Pay ahead',
+  },
+  draw: { time: 'Draw at {{time}}', isLive: 'Live' },
+  pendingPayout: {
+    pot: 'You won {{amount}}',
+    refund: 'Refund of {{amount}}',
+    message: 'Follow the transfer',
+  },
+  review: {
+    title: 'Review queue',
+    isEmpty: 'Nothing is waiting',
+    groupCount_one: '{{count}} group',
+    groupCount_other: '{{count}} groups',
+    payoutCount_one: '{{count}} transfer',
+    payoutCount_other: '{{count}} transfers',
+  },
+  waitingGroups: {
+    title_one: '{{count}} group is waiting to start',
+    title_other: '{{count}} groups are waiting to start',
+    message: 'Dues begin once the organizer starts it.',
+  },
+  nextDues: 'Next dues',
+  chart: {
+    title: 'Paid by month',
+    subtitle: '{{amount}} in the last 6 months',
+    thousands: '{{value}}K',
+    millions: '{{value}}M',
+  },
+  empty: {
+    title: "You're not in any group yet",
+    message: 'Join a verified equb, or start one with people you trust.',
+    finishedTitle: 'Your groups have finished',
+  },
+  discover: 'Discover',
+  create: 'Create',
+} as const;

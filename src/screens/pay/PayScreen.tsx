@@ -1,7 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { Header, Screen } from '@/components/ui';
+import { queryKeys } from '@/api/queryKeys';
+import { PayForm } from '@/components/pay/PayForm';
+import { useDashboard } from '@/hooks/dashboard/useDashboard';
+import { useRefetchOnScreenFocus } from '@/hooks/useRefetchOnScreenFocus';
+import type { TabScreenProps } from '@/types/navigation';
 
-export function PayScreen(): ReactElement {
-  return <Screen header={<Header />}>{null}</Screen>;
+export function PayScreen({ navigation, route }: TabScreenProps<'Pay'>): ReactElement {
+  const { data: dashboard } = useDashboard();
+  useRefetchOnScreenFocus(queryKeys.dues);
+
+  // The choices and the typed amount outlast a failed payment. A confirmed one resets them.
+  return (
+    <PayForm
+      key={dashboard?.totalPaid}
+      dashboard={dashboard}
+      groupId={route.params?.groupId}
+      onChangeGroup={(groupId) => navigation.setParams({ groupId })}
+    />
+  );
 }

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Dashboard } from '@/api/generated/types.gen';
+import {
+  Amount,
+  Header,
+  IconButton,
+  Row,
+  Skeleton,
+  Stack,
+  Statistics,
+  Text,
+  Tile,
+} from '@/components/ui';
+import { useServerClock } from '@/hooks/useServerClock';
+import { MIN_TARGET_SIZE } from '@/theme';
+import { formatTime } from '@/utils/dates';
+import { formatMoney } from '@/utils/money';
+import { getInitials } from '@/utils/text';
+
+function getDayPeriod(now: number): 'morning' | 'afternoon' | 'evening' {
+  const time = formatTime(now);
+  if (time < '05:00' || time >= '18:00') return 'evening';
+  return time < '12:00' ? 'morning' : 'afternoon';
+}
+
+interface HomeHeaderProps {
+  dashboard: Dashboard | undefined;
+  isLoading: boolean;
+}
+
+export function HomeHeader({ dashboard, isLoading }: HomeHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dayPeriod = useServerClock(getDayPeriod);
+  const unreadCount = dashboard?.unreadNotificationCount ?? 0;
+
+  return (
+    <Header>
+      <Row>
+        <Tile
+          label={getInitials(dashboard?.displayName ?? '', 2)}
+          icon={dashboard ? undefined : 'person'}
+          tone="onBrand"
+          size={MIN_TARGET_SIZE}
+          isRound
+        />
+        <Stack gap="none" isFlexible>
+          <Text variant="caption" color="onBrandMuted">
+            {t(`home.greetings.${dayPeriod}`)}
+          </Text>
+          {dashboard && (
+            <Text role="heading" variant="heading" color="onBrand" numberOfLines={1}>
+              {dashboard.displayName}
+            </Text>
+          )}
+          {isLoading && <Skeleton width={140} height={18} isOnBrand />}
+        </Stack>
+        <IconButton
+          icon="notifications-outline"
+          variant="onBrand"
+          label={
+            unreadCount > 0
+              ? t('home.unreadNotifications', { count: unreadCount })
+              : t('home.notifications')
+          }
+          badgeCount={unreadCount}
+          onPress={() => navigation.navigate('Notifications')}
+        />
+      </Row>
+      {dashboard && <Totals dashboard={dashboard} />}
+      {isLoading && (
+        <>
+          <Skeleton width={80} height={12} isOnBrand />
+          <Skeleton width={180} height={39} isOnBrand />
+          <Skeleton height={65} isOnBrand />
+        </>
+      )}
+    </Header>
+  );
+}
+
+function Totals({ dashboard }: { dashboard: Dashboard }): ReactElement {
+  const { t } = useTranslation();
+  const items = (['totalPaid', 'totalReceived', 'totalOutstanding'] as const).map((name) => ({
+    label: t(`home.${name}`),
+    value: formatMoney(t, dashboard[name]),
+  }));
+
+  return (
+    <>
+      <Stack gap="none" accessible>
+        <Text variant="caption" color="onBrandMuted">
+          {t('home.totalSaved')}
+        </Text>
+        <Amount santim={dashboard.totalSaved} variant="display" color="onBrand" />
+      </Stack>
+      <Statistics items={items} />
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
+
+import type { Payment } from '@/api/generated/types.gen';
+import { Amount, Header, Icon, Stack, Text } from '@/components/ui';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { brandColors, spacing } from '@/theme';
+
+/** `unopened` is an initiated payment for which the provider opened no checkout. */
+export type ResultState = 'waiting' | 'unopened' | 'confirmed' | 'failed' | 'expired';
+
+export function getResultState({ status, checkoutUrl }: Payment): ResultState {
+  if (status !== 'initiated') return status;
+  return checkoutUrl ? 'waiting' : 'unopened';
+}
+
+const MARKS = {
+  confirmed: { icon: 'checkmark', color: 'onWhite', backgroundColor: brandColors.white },
+  failed: { icon: 'close', color: 'onBrand', backgroundColor: brandColors.red },
+  expired: { icon: 'time-outline', color: 'onGold', backgroundColor: brandColors.gold },
+  unopened: { icon: 'alert', color: 'onGold', backgroundColor: brandColors.gold },
+} as const;
+
+function OutcomeMark({ state }: { state: keyof typeof MARKS }): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const [scale] = useState(() => new Animated.Value(0.6));
+  const { icon, color, backgroundColor } = MARKS[state];
+
+  useEffect(() => {
+    const animation = Animated.spring(scale, { toValue: 1, bounciness: 12, useNativeDriver: true });
+    animation.start();
+    return () => animation.stop();
+  }, [scale]);
+
+  const transform = isMotionReduced ? undefined : [{ scale }];
+  return (
+    <Animated.View style={[styles.mark, { backgroundColor, transform }]}>
+      <Icon name={icon} size={40} color={color} />
+    </Animated.View>
+  );
+}
+
+export function ResultHeader({ payment }: { payment: Payment }): ReactElement {
+  const { t } = useTranslation();
+  const state = getResultState(payment);
+
+  return (
+    <Header>
+      <Stack gap="xs" align="center" style={styles.content}>
+        <View style={styles.halo}>
+          {state === 'waiting' ? (
+            <ActivityIndicator size="large" color={brandColors.gold} />
+          ) : (
+            <OutcomeMark key={state} state={state} />
+          )}
+        </View>
+        <Text role="heading" aria-live="polite" variant="heading" color="onBrand" align="center">
+          {t(`pay.result.${state}.title`)}
+        </Text>
+        <Amount
+          santim={payment.capturedAmount ?? payment.amount}
+          variant="display"
+          color="onBrand"
+          align="center"
+        />
+      </Stack>
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xs },
+  halo: {
+    width: 96,
+    height: 96,
+    marginBottom: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 48,
+    backgroundColor: brandColors.raised,
+  },
+  mark: { width: 76, height: 76, alignItems: 'center', justifyContent: 'center', borderRadius: 38 },
+});
