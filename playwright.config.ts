@@ -37,12 +37,11 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'test/screenshots', testMatch: '*.scenario.ts' },
   ],
   webServer: {
-    command: `npx expo start --localhost --port ${METRO_PORT}`,
+    command: `npm run preview -- --port ${METRO_PORT}`,
     env: {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
-      EXPO_PUBLIC_FOLDER: 'dev/public',
     },
     // Waiting for the bundle keeps its first build out of the first test's time limit.
     url: `${PREVIEW_URL}/dev/browser.bundle?platform=web&dev=true`,

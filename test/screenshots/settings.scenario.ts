@@ -34,6 +34,9 @@ test('offline with a long name', async ({ context, page, server, openApp, captur
   await expect(page.getByText('Show my number')).toBeVisible();
   await context.setOffline(true);
   await capture('settings-offline');
+
+  await page.getByText('Set up a fingerprint or face').scrollIntoViewIfNeeded();
+  await capture('settings-not-enrolled');
 });
 
 test('sessions', async ({ page, server, openApp, capture }) => {
@@ -41,7 +44,19 @@ test('sessions', async ({ page, server, openApp, capture }) => {
   await createSession(server, member.phone, 'TECNO Spark 20 Pro Plus');
   await openApp({ member });
   await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.route('**/sessions?*', (route) =>
+    route.fulfill({
+      status: 500,
+      json: { code: 'internal_error' },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    }),
+  );
   await page.getByRole('button', { name: 'Active sessions' }).click();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('sessions-error');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText('This phone')).toBeVisible();
   await capture('sessions');
 

@@ -28,7 +28,7 @@ export function SettingsHeader({ user, onEditName }: SettingsHeaderProps): React
               </Text>
             </Stack>
             <IconButton
-              icon="pencil"
+              icon="create-outline"
               variant="onBrand"
               label={t('settings.editName')}
               onPress={onEditName}

@@ -7,7 +7,7 @@ export const settings = {
     subtitle: 'One reminder for all your groups, only when something is unpaid.',
     leads: { dayBefore: '1 day before', sameDay: 'On the due day', off: 'Off' },
     details: {
-      dayBefore: 'At 08:00, the day before dues are due',
+      dayBefore: 'At 08:00, the day before you have to pay',
       sameDay: 'At 08:00, or 2 hours before an earlier draw',
       off: 'No reminders and no overdue notices',
     },

@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { BrandLayout } from '@/components/auth/BrandLayout';
 import { CodeEntryScreen } from '@/components/auth/CodeEntryScreen';
 import { SignOutSheet } from '@/components/auth/SignOutSheet';
-import { Banner, Button, ErrorBanner, Stack } from '@/components/ui';
+import { Banner, Button, ErrorBanner, OfflineNotice, Stack } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useRequestCode } from '@/hooks/auth/useRequestCode';
 import { useBiometrics } from '@/hooks/lock/useBiometrics';
@@ -53,6 +53,7 @@ export function LockScreen(): ReactElement {
         <Banner tone="danger" message={t('lock.failed')} />
       )}
       <ErrorBanner error={codeRequest.error} />
+      {!phone && <OfflineNotice isInline />}
       <Stack gap="sm">
         {!isCodeRequired && (
           <Button

@@ -12,6 +12,7 @@ import {
   ListRow,
   ListSkeleton,
   QueryView,
+  Row,
   Screen,
   ScrollBody,
   Text,
@@ -86,7 +87,11 @@ function SessionRow({
         />
       }
     >
-      {isCurrent && <Badge icon="checkmark-circle" label={t('settings.sessions.current')} />}
+      {isCurrent && (
+        <Row>
+          <Badge icon="checkmark-circle" label={t('settings.sessions.current')} />
+        </Row>
+      )}
     </ListRow>
   );
 }
