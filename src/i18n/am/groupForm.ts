@@ -30,7 +30,6 @@ export const groupForm: Translation<typeof english> = {
   drawTime: { label: 'የዕጣ ሰዓት', hint: 'በ24 ሰዓት ዓለም አቀፍ አቆጣጠር፦ 18:00 ማለት ከምሽቱ 12 ሰዓት ነው።' },
   summary: {
     schedule: 'መርሐ ግብር',
-    editStep: '{{name}}ን ያስተካክሉ',
     myContribution: 'በየዙሩ የሚከፍሉት',
     rejected: 'ገምጋሚው ማስተካከያ ጠይቀዋል',
     acceptanceNotice:
@@ -40,6 +39,7 @@ export const groupForm: Translation<typeof english> = {
     publicNotice: 'ይፋዊ እቁብን ማንም ከመቀላቀሉ በፊት ገምጋሚ ያጣሩታል። መልስ እስኪሰጡ ማስተካከል አይችሉም።',
   },
   actions: {
+    previous: 'ቀዳሚ',
     create: 'እቁቡን ይፍጠሩ',
     saveChanges: 'ለውጦቹን ያስቀምጡ',
     saveDraft: 'እንደ ረቂቅ ያስቀምጡ',
@@ -50,9 +50,5 @@ export const groupForm: Translation<typeof english> = {
     message: 'ያስገቡት መረጃ ይጠፋል።',
     confirm: 'ይጥፋ',
     keep: 'ማስተካከሉን ይቀጥሉ',
-  },
-  notEditable: 'ይህን እቁብ አሁን ማስተካከል አይቻልም',
-  errors: {
-    nameLength: 'ከ{{minimum}} እስከ {{maximum}} ፊደላት ያለው ስም ያስገቡ።',
   },
 };

@@ -30,7 +30,6 @@ export const groupForm = {
   },
   summary: {
     schedule: 'Schedule',
-    editStep: 'Edit: {{name}}',
     myContribution: 'You pay each round',
     rejected: 'The reviewer asked for changes',
     acceptanceNotice:
@@ -41,6 +40,7 @@ export const groupForm = {
       "A reviewer checks a public group before anyone can join. You can't edit it until they answer.",
   },
   actions: {
+    previous: 'Previous',
     create: 'Create the group',
     saveChanges: 'Save changes',
     saveDraft: 'Save as a draft',
@@ -51,9 +51,5 @@ export const groupForm = {
     message: 'What you have entered will be lost.',
     confirm: 'Discard',
     keep: 'Keep editing',
-  },
-  notEditable: "This group can't be edited now",
-  errors: {
-    nameLength: 'Enter a name of {{minimum}} to {{maximum}} characters.',
   },
 } as const;
