@@ -1,3 +1,4 @@
+import { useOfflinePrefetch } from './records/useOfflinePrefetch';
 import { useLiveEvents } from './rounds/useLiveEvents';
 import { useNotificationDelivery } from './notifications/useNotificationDelivery';
 import { useAccountLanguageSync } from './useLanguage';
@@ -6,5 +7,6 @@ import { useAccountLanguageSync } from './useLanguage';
 export function useSessionEffects(): void {
   useAccountLanguageSync();
   useLiveEvents();
+  useOfflinePrefetch();
   useNotificationDelivery();
 }

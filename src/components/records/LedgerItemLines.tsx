@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { LedgerItem } from '@/api/generated/types.gen';
 import { Amount, Row, Stack, Text } from '@/components/ui';
 import { spacing } from '@/theme';
-import { describeRound } from '@/utils/records/describeReceipt';
+import { describeRound } from '@/utils/describeRound';
 
 const MAXIMUM_LINE_COUNT = 4;
 const TILE_SIZE = 40;

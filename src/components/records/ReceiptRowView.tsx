@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Amount, Badge, ListRow } from '@/components/ui';
-import { formatAmount } from '@/utils/money';
+import { Amount, ListRow } from '@/components/ui';
 import type { ReceiptRow } from '@/utils/records/describeReceipt';
 
+import { RoundBalanceBadge } from './RoundBalanceBadge';
+
 export function ReceiptRowView({ row }: { row: ReceiptRow }): ReactElement {
-  const { t } = useTranslation();
-  const { title, subtitle, amount, roundBalance } = row;
+  const { title, subtitle, amount, roundBalance = null } = row;
   return (
     <ListRow
       title={title}
@@ -15,13 +14,7 @@ export function ReceiptRowView({ row }: { row: ReceiptRow }): ReactElement {
       trailing={
         <>
           <Amount santim={amount} isUnitHidden color={amount < 0 ? 'danger' : 'default'} />
-          {roundBalance === 0 && <Badge label={t('receipts.inFull')} tone="primary" />}
-          {roundBalance ? (
-            <Badge
-              label={t('receipts.amountLeft', { amount: formatAmount(roundBalance) })}
-              tone="gold"
-            />
-          ) : null}
+          {roundBalance !== null && <RoundBalanceBadge roundBalance={roundBalance} />}
         </>
       }
     />

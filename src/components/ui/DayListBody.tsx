@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type DateInput, formatLongDate, formatRelativeDay, toCalendarDate } from '@/utils/dates';
@@ -20,13 +20,10 @@ interface DayListBodyProps<Item> extends Omit<
   getInstant: (item: Item) => DateInput;
 }
 
-/** A screen's body with one titled card for each day's items. */
-export function DayListBody<Item>({
-  items,
-  getInstant,
-  ...listProps
-}: DayListBodyProps<Item>): ReactElement {
-  const { t } = useTranslation();
+function groupByDay<Item>(
+  items: readonly Item[],
+  getInstant: (item: Item) => DateInput,
+): Day<Item>[] {
   const days: Day<Item>[] = [];
   for (const item of items) {
     const key = toCalendarDate(getInstant(item));
@@ -37,6 +34,17 @@ export function DayListBody<Item>({
       days.push({ key, data: [item] });
     }
   }
+  return days;
+}
+
+/** A screen's body with one titled card for each day's items. */
+export function DayListBody<Item>({
+  items,
+  getInstant,
+  ...listProps
+}: DayListBodyProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const days = useMemo(() => groupByDay(items, getInstant), [items, getInstant]);
 
   return (
     <SectionListBody<Item, Day<Item>>

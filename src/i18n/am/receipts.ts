@@ -21,8 +21,6 @@ export const receipts: Translation<typeof english> = {
   pot: 'የእቁቡ ገንዘብ',
   overdueDues: 'ጊዜው ያለፈበት መዋጮ',
   overpayment: 'ከመዋጮ በላይ የተከፈለ',
-  inFull: 'ሙሉ',
-  amountLeft: '{{amount}} ቀሪ',
   total: 'ድምር',
   item: 'ዓይነት',
   amountInBirr: 'መጠን (ብር)',

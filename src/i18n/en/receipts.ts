@@ -18,8 +18,6 @@ export const receipts = {
   pot: 'Pot',
   overdueDues: 'Overdue dues',
   overpayment: 'Paid above your dues',
-  inFull: 'In full',
-  amountLeft: '{{amount}} left',
   total: 'Total',
   item: 'Item',
   amountInBirr: 'Amount (birr)',

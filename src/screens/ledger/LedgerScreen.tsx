@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { LedgerItem } from '@/api/generated/types.gen';
 import { GroupFilter } from '@/components/records/GroupFilter';
 import { LedgerItemRow } from '@/components/records/LedgerItemRow';
 import { LedgerTotals } from '@/components/records/LedgerTotals';
@@ -8,22 +9,24 @@ import { PeriodFilter } from '@/components/records/PeriodFilter';
 import {
   Button,
   ChipRow,
+  DayListBody,
   EmptyState,
   Header,
   ListSkeleton,
   QueryNotice,
   QueryPlaceholder,
   Screen,
-  SectionHeader,
-  SectionListBody,
   Skeleton,
 } from '@/components/ui';
 import { useLedger } from '@/hooks/records/useLedger';
 import { useServerClock } from '@/hooks/useServerClock';
 import type { TabScreenProps } from '@/types/navigation';
-import { formatLongDate, formatRelativeDay, toCalendarDate } from '@/utils/dates';
-import { groupItemsByDay } from '@/utils/records/ledger';
+import { toCalendarDate } from '@/utils/dates';
 import { type PeriodChoice, resolvePeriod } from '@/utils/records/periods';
+
+function getOccurrenceTime(item: LedgerItem): string {
+  return item.occurredAt;
+}
 
 export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +39,7 @@ export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>): R
     ...(periodChoice && resolvePeriod(periodChoice, today)),
   });
   const pages = ledgerQuery.data?.pages;
-  const days = useMemo(() => groupItemsByDay(pages?.flatMap((page) => page.items) ?? []), [pages]);
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
 
   function setGroupId(nextGroupId: string | undefined): void {
     navigation.setParams({ groupId: nextGroupId });
@@ -87,14 +90,11 @@ export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>): R
       }
     >
       {pages && <QueryNotice query={ledgerQuery} />}
-      <SectionListBody
-        isCard
-        sections={days}
+      <DayListBody
+        items={items}
+        getInstant={getOccurrenceTime}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <LedgerItemRow item={item} />}
-        renderSectionHeader={({ section }) => (
-          <SectionHeader isMinor title={formatRelativeDay(t, section.key, formatLongDate)} />
-        )}
         ListHeaderComponent={
           <ChipRow>
             <GroupFilter groupId={groupId} onChange={setGroupId} />

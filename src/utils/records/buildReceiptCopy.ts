@@ -23,7 +23,7 @@ export function buildReceiptCopy(t: TFunction, receipt: Receipt): OfflineCopy | 
         title,
         joinDetails(
           subtitle,
-          roundBalance ? t('receipts.amountLeft', { amount: formatAmount(roundBalance) }) : null,
+          roundBalance ? t('pay.split.left', { amount: formatAmount(roundBalance) }) : null,
         ),
         formatAmount(amount),
       ]),

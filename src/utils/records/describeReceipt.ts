@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import type {
-  LedgerLine,
   PaymentReceiptDetails,
   PayoutReceiptDetails,
   Receipt,
 } from '@/api/generated/types.gen';
 import { formatDate, formatDateTime } from '@/utils/dates';
+import { describeRound } from '@/utils/describeRound';
 import { joinDetails } from '@/utils/text';
 
 import { formatPeriod } from './periods';
@@ -32,14 +32,6 @@ export interface ReceiptDescription {
   breakdown?: { heading: string; rows: ReceiptRow[] };
   fields: LabelledValue[];
   note?: string;
-}
-
-/** `Round 12 · 2 shares` */
-export function describeRound(t: TFunction, { roundNumber, shareCount }: LedgerLine): string {
-  return joinDetails(
-    t('common.roundNumber', { number: roundNumber }),
-    shareCount > 1 && t('common.shareCount', { count: shareCount }),
-  );
 }
 
 function createOptionalField(label: string, value: string | null): LabelledValue[] {

@@ -1,0 +1,21 @@
+import type { TFunction } from 'i18next';
+
+import { joinDetails } from './text';
+
+interface RoundShares {
+  roundNumber: number;
+  shareCount: number;
+}
+
+/** `Round 12 · 2 shares · detail` */
+export function describeRound(
+  t: TFunction,
+  { roundNumber, shareCount }: RoundShares,
+  detail?: string | false,
+): string {
+  return joinDetails(
+    t('common.roundNumber', { number: roundNumber }),
+    shareCount > 1 && t('common.shareCount', { count: shareCount }),
+    detail,
+  );
+}
