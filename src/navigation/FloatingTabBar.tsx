@@ -2,12 +2,13 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable, type IconName } from '@/components/ui';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, radius, spacing, useTheme } from '@/theme';
 import type { TabParamList } from '@/types/navigation';
 
 const TAB_ICONS: Record<keyof TabParamList, { focused: IconName; unfocused: IconName }> = {
@@ -22,64 +23,69 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const { t } = useTranslation();
   const styles = useStyles();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
-  const bottom = Math.max(insets.bottom, spacing.md);
+  const { colors } = useTheme();
 
   return (
     <View
-      role="tablist"
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height + bottom)}
-      style={[styles.bar, { bottom }]}
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
-        const label = t(`common.tabs.${name}`);
-        const isFocused = index === state.index;
-        const color = isFocused ? 'accent' : 'muted';
+      {/* Fades out the content that scrolls behind and below the bar. */}
+      <LinearGradient
+        colors={[`${colors.page}00`, colors.page]}
+        locations={[0, 0.6]}
+        style={StyleSheet.absoluteFill}
+      />
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParamList;
+          const label = t(`common.tabs.${name}`);
+          const isFocused = index === state.index;
+          const color = isFocused ? 'accent' : 'muted';
 
-        function selectTab(): void {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isFocused && !event.defaultPrevented) navigation.navigate(name, route.params);
-        }
+          function selectTab(): void {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isFocused && !event.defaultPrevented) navigation.navigate(name, route.params);
+          }
 
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={label}
-            aria-selected={isFocused}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            <Icon
-              name={TAB_ICONS[name][isFocused ? 'focused' : 'unfocused']}
-              size={23}
-              color={color}
-            />
-            <Text
-              variant="badge"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.15}
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={label}
+              aria-selected={isFocused}
+              onPress={selectTab}
+              style={styles.tab}
             >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+              <Icon
+                name={TAB_ICONS[name][isFocused ? 'focused' : 'unfocused']}
+                size={23}
+                color={color}
+              />
+              <Text
+                variant="badge"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.15}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, isDark }) => ({
+  container: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: spacing.lg },
   bar: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,

@@ -107,6 +107,17 @@ describe('joining', () => {
     expect(await fetchMyMembership(group)).toMatchObject({ status: 'pending', shares: 1 });
   });
 
+  it('does not join until the terms are accepted', async () => {
+    const group = await createPublicGroup();
+    await openGroup(group);
+    await pressButton('Join this group');
+
+    await pressButton('Join with 1 share');
+
+    expect(screen.getByText('Tick this box to continue.')).toBeOnTheScreen();
+    expect(await fetchMyMembership(group)).toBeNull();
+  });
+
   it('explains an unknown code', async () => {
     await enterJoinCode('AAAAAA');
 

@@ -25,8 +25,10 @@ test('outsider', async ({ page, context, server, openApp, capture }) => {
 
   await page.getByRole('button', { name: 'Join this group' }).click();
   await page.getByRole('button', { name: 'Increase Shares' }).click();
-  await page.getByRole('checkbox').click();
   await capture('join');
+  await page.getByRole('button', { name: 'Join with 2 shares' }).click();
+  await capture('join-unaccepted', { isScrolledToEnd: true });
+  await page.getByRole('checkbox').click();
   await context.setOffline(true);
   await capture('join-offline', { isScrolledToEnd: true });
 });

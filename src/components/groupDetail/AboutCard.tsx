@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Group } from '@/api/generated/types.gen';
-import { VerifiedBadge } from '@/components/groups/GroupStatusBadge';
-import { Card, Row, Stack, Text, Tile } from '@/components/ui';
-import { formatMemberName, getInitials } from '@/utils/text';
+import { Banner, Card, Row, Stack, Text, Tile } from '@/components/ui';
+import { countCharacters, formatMemberName, getInitials } from '@/utils/text';
+
+/** The header can truncate a longer name on a narrow screen. */
+const MAX_HEADER_NAME_LENGTH = 24;
 
 export function AboutCard({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
@@ -12,6 +14,9 @@ export function AboutCard({ group }: { group: Group }): ReactElement {
 
   return (
     <Card>
+      {countCharacters(group.name) > MAX_HEADER_NAME_LENGTH && (
+        <Text variant="heading">{group.name}</Text>
+      )}
       <Row>
         <Tile label={getInitials(organizerName, 2)} isRound />
         <Stack gap="none" isFlexible>
@@ -20,9 +25,16 @@ export function AboutCard({ group }: { group: Group }): ReactElement {
             {t('groups.member.organizer')}
           </Text>
         </Stack>
-        {group.verified && <VerifiedBadge />}
       </Row>
       {group.description ? <Text>{group.description}</Text> : null}
+      {group.verified && (
+        <Banner
+          tone="primary"
+          icon="shield-checkmark"
+          title={t('groups.badges.verified')}
+          message={t('groupDetail.overview.verified')}
+        />
+      )}
     </Card>
   );
 }

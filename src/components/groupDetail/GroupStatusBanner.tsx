@@ -16,7 +16,6 @@ export function GroupStatusBanner({ group }: { group: Group }): ReactElement | n
   if (group.mustAcceptTerms) {
     return (
       <Banner
-        tone="gold"
         icon="document-text"
         title={t('groupDetail.banners.newTermsTitle')}
         message={t('groupDetail.banners.newTerms')}
@@ -31,11 +30,11 @@ export function GroupStatusBanner({ group }: { group: Group }): ReactElement | n
     );
   }
   if (status === 'pendingReview')
-    return <Banner tone="gold" message={t('groupDetail.banners.pendingReview')} />;
+    return <Banner icon="time" message={t('groupDetail.banners.pendingReview')} />;
   if (myMembership?.status === 'pending') {
     return (
       <Banner
-        tone="gold"
+        icon="time"
         title={t('groupDetail.banners.requestedTitle')}
         message={t('groupDetail.banners.requested', { count: myMembership.shares })}
       />
@@ -44,7 +43,7 @@ export function GroupStatusBanner({ group }: { group: Group }): ReactElement | n
   if (myMembership?.requestedShares) {
     return (
       <Banner
-        tone="gold"
+        icon="time"
         message={t('groupDetail.banners.moreSharesRequested', {
           requested: myMembership.requestedShares,
           held: myMembership.shares,

@@ -49,7 +49,7 @@ function MemberStandingRow({ member }: { member: Member }): ReactElement {
         overdueAmount ? (
           <>
             <Amount santim={overdueAmount} color="danger" isUnitHidden />
-            <Badge tone="danger" label={t('groups.badges.overdue')} />
+            <Badge tone="danger" label={t('groupDetail.members.overdue')} />
           </>
         ) : null
       }

@@ -42,13 +42,14 @@ export function OverviewTab({ group, onRefresh }: GroupTabProps): ReactElement {
       <GroupStatusBanner group={group} />
       {group.status === 'active' && isActiveMember(group) && <NextDrawCard group={group} />}
       {!hasGroupStarted(group) && !isCancelled && <FirstDrawCard group={group} />}
-      <AboutCard group={group} />
       {myShareCount !== undefined && !isCancelled && (
         <>
           <SectionHeader title={t('groupDetail.overview.myContribution')} />
           <MyContributionCard group={group} shareCount={myShareCount} />
         </>
       )}
+      <SectionHeader title={t('groupDetail.overview.about')} />
+      <AboutCard group={group} />
       <SectionHeader title={t('groupDetail.overview.terms')} />
       <GroupTerms group={group} />
       {schedule.length > 0 && (

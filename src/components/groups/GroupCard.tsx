@@ -76,7 +76,7 @@ export function GroupCard({ group, onPress }: GroupCardProps): ReactElement {
 
   return (
     <Card onPress={onPress}>
-      <Row>
+      <Row align="flex-start">
         <Tile label={getInitials(group.name)} tone={CYCLE_TONES[group.cycle]} />
         <Row isFlexible isWrapping gap="xs" justify="space-between">
           <Stack gap="none" style={styles.titles}>

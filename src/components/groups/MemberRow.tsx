@@ -16,6 +16,10 @@ interface MemberRowProps {
 export function MemberRow({ member, trailing, children }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const { shareIndexes, phone } = member;
+  const roles = joinDetails(
+    member.isMe && t('common.you'),
+    member.isOrganizer && t('groups.member.organizer'),
+  );
   const name = formatMemberName(t, member.displayName);
 
   return (
@@ -25,14 +29,17 @@ export function MemberRow({ member, trailing, children }: MemberRowProps): React
       }
       title={name}
       subtitle={joinDetails(
-        member.isMe && t('common.you'),
-        member.isOrganizer && t('groups.member.organizer'),
         t('common.shareCount', { count: member.shares }),
         shareIndexes.length > 0 &&
           t('groups.member.shareNumbers', { numbers: shareIndexes.join(', ') }),
       )}
       trailing={trailing}
     >
+      {roles ? (
+        <Text variant="caption" color="info">
+          {roles}
+        </Text>
+      ) : null}
       {phone ? (
         <Text variant="caption" color="muted" selectable>
           {formatPhone(phone)}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Group } from '@/api/generated/types.gen';
 import { Button, EmptyState, QueryView, SectionHeader, SectionListBody } from '@/components/ui';
 import { useMyGroups } from '@/hooks/groups/useMyGroups';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { isActiveMember } from '@/utils/groups';
 
 import { GroupCard, GroupCardSkeleton } from './GroupCard';
@@ -30,6 +31,7 @@ export function MyGroupList({ onDiscover }: { onDiscover: () => void }): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const groupsQuery = useMyGroups();
+  useRefetchOnFocus(groupsQuery.refetch);
 
   return (
     <QueryView query={groupsQuery} skeleton={<GroupCardSkeleton />}>

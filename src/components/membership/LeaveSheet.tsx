@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, useToast } from '@/components/ui';
+import { GroupConfirmSheet } from '@/components/groupManage/GroupConfirmSheet';
 import { useLeaveGroup } from '@/hooks/groups/useMembershipActions';
 
 import type { MembershipSheetProps } from './types';
@@ -11,31 +11,21 @@ import type { MembershipSheetProps } from './types';
 export function LeaveSheet({ group, membership, onClose }: MembershipSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
   const leaveMutation = useLeaveGroup(membership);
   const action = membership.status === 'pending' ? 'withdraw' : 'leave';
 
-  function submitLeave(): void {
-    leaveMutation.mutate(undefined, {
-      onSuccess: () => {
-        onClose();
-        navigation.goBack();
-        showToast(t(`groupDetail.${action}.done`));
-      },
-    });
-  }
-
   return (
-    <ConfirmSheet
+    <GroupConfirmSheet
       isVisible
       isDestructive
       title={t(`groupDetail.${action}.title`)}
       subtitle={group.name}
       message={t(`groupDetail.${action}.message`)}
       confirmLabel={t(`groupDetail.actions.${action}`)}
-      isLoading={leaveMutation.isPending}
-      error={leaveMutation.error}
-      onConfirm={submitLeave}
+      mutation={leaveMutation}
+      variables={undefined}
+      successMessage={t(`groupDetail.${action}.done`)}
+      onSuccess={navigation.goBack}
       onClose={onClose}
     />
   );

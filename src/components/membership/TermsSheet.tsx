@@ -1,6 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, type ScrollView } from 'react-native';
 
 import type { Group } from '@/api/generated/types.gen';
 import {
@@ -13,7 +13,6 @@ import {
   OfflineNotice,
   Row,
   Sheet,
-  Stack,
   Text,
   type IconName,
 } from '@/components/ui';
@@ -39,7 +38,7 @@ interface TermsSheetProps {
   isDisabled?: boolean;
   /** Shown above the terms. */
   sharePicker?: ReactNode;
-  /** Shown below the terms. */
+  /** Shown between the amounts and the rules. */
   children?: ReactNode;
 }
 
@@ -61,30 +60,39 @@ export function TermsSheet({
   // Acceptance belongs to one version, so terms that change while the sheet is open clear it.
   const [acceptedVersion, setAcceptedVersion] = useState<number | null>(null);
   const isAccepted = acceptedVersion === group.termsVersion;
+  const [refusalCount, setRefusalCount] = useState(0);
+  const isAcceptanceMissing = refusalCount > 0 && !isAccepted;
+  const scrollRef = useRef<ScrollView>(null);
   const pot = formatMoney(t, group.potAmount);
+
+  // The checkbox follows the rules, so that nobody accepts them unseen on a small screen.
+  useEffect(() => {
+    if (refusalCount === 0) return;
+    scrollRef.current?.scrollToEnd();
+    AccessibilityInfo.announceForAccessibility(t('groupDetail.commitment.acceptFirst'));
+  }, [refusalCount, t]);
+
+  function confirmIfAccepted(): void {
+    if (isAccepted) onConfirm();
+    else setRefusalCount(refusalCount + 1);
+  }
 
   return (
     <Sheet
       isVisible
+      scrollRef={scrollRef}
       title={title}
       subtitle={group.name}
       onClose={onClose}
       footer={
         <>
           {isOnline ? <ErrorBanner error={mutation.error} /> : <OfflineNotice isInline />}
-          <Stack gap="none">
-            <CheckboxRow
-              title={t('groupDetail.commitment.accept')}
-              isChecked={isAccepted}
-              onChange={(isChecked) => setAcceptedVersion(isChecked ? group.termsVersion : null)}
-            />
-            <Button
-              label={confirmLabel}
-              isLoading={mutation.isPending}
-              isDisabled={!mutation.isPending && (isDisabled || !isAccepted || !isOnline)}
-              onPress={onConfirm}
-            />
-          </Stack>
+          <Button
+            label={confirmLabel}
+            isLoading={mutation.isPending}
+            isDisabled={!mutation.isPending && (isDisabled || !isOnline)}
+            onPress={confirmIfAccepted}
+          />
         </>
       }
     >
@@ -109,6 +117,7 @@ export function TermsSheet({
         />
         <KeyValueRow label={t('groups.terms.lastRound')} value={formatDate(t, group.endDate)} />
       </Card>
+      {children}
       <Card variant="gold">
         {RULES.map(({ key, icon }) => (
           <Row key={key} gap="sm" align="flex-start">
@@ -119,7 +128,13 @@ export function TermsSheet({
           </Row>
         ))}
       </Card>
-      {children}
+      <CheckboxRow
+        title={t('groupDetail.commitment.accept')}
+        titleColor={isAcceptanceMissing ? 'danger' : 'default'}
+        subtitle={isAcceptanceMissing ? t('groupDetail.commitment.acceptFirst') : undefined}
+        isChecked={isAccepted}
+        onChange={(isChecked) => setAcceptedVersion(isChecked ? group.termsVersion : null)}
+      />
     </Sheet>
   );
 }

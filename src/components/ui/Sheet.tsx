@@ -1,4 +1,12 @@
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -36,6 +44,7 @@ export interface SheetProps {
   children?: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
 }
 
 export function Sheet({ isVisible, ...contentProps }: SheetProps): ReactElement | null {
@@ -62,12 +71,17 @@ function SheetContent({
   subtitle,
   children,
   footer,
+  scrollRef,
 }: Omit<SheetProps, 'isVisible'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(0));
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The footer's border then shows that the content continues behind it.
+  const isOverflowing = viewportHeight > 0 && contentHeight - viewportHeight > 1;
 
   useEffect(() => {
     const animation = Animated.timing(progress, {
@@ -103,7 +117,7 @@ function SheetContent({
         onAccessibilityEscape={onClose}
         style={[
           styles.sheet,
-          { paddingBottom: insets.bottom + spacing.lg, transform: [{ translateY }] },
+          { paddingBottom: insets.bottom + spacing.md, transform: [{ translateY }] },
         ]}
       >
         <Row gap="sm" align="flex-start" style={styles.header}>
@@ -120,6 +134,9 @@ function SheetContent({
           <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />
         </Row>
         <ScrollView
+          ref={scrollRef}
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           style={styles.scroll}
@@ -127,7 +144,9 @@ function SheetContent({
         >
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, isOverflowing && styles.footerBorder]}>{footer}</View>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -147,6 +166,7 @@ const useStyles = createStyles(({ colors, isDark }) => ({
   titles: { paddingTop: spacing.sm },
   title: { fontSize: 20, lineHeight: 28 },
   scroll: { flexGrow: 0 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  footerBorder: { boxShadow: `0 -1px 0 ${colors.border}` },
 }));

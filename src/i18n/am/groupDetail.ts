@@ -59,6 +59,8 @@ export const groupDetail: Translation<typeof english> = {
     full: 'ሁሉም ቦታዎች ተይዘዋል። ቦታ የሚገኘው እቁቡ ሳይጀመር አባል ከወጣ ብቻ ነው።',
   },
   overview: {
+    about: 'ስለ እቁቡ',
+    verified: 'ይህን እቁብ የዙር ገምጋሚ አጽድቀውታል።',
     myContribution: 'የእኔ መዋጮ',
     paid: 'እስካሁን የተከፈለ',
     outstanding: 'ቀሪ ክፍያ',
@@ -73,6 +75,7 @@ export const groupDetail: Translation<typeof english> = {
     membersOnly: 'አሸናፊዎችን የሚያዩት አባላት ብቻ ናቸው።',
   },
   members: {
+    overdue: 'ውዝፍ',
     count_one: '{{count}} አባል',
     count_other: '{{count}} አባላት',
     sharesTaken: 'ከ{{total}} ድርሻ {{filled}} ተይዟል',
@@ -92,6 +95,7 @@ export const groupDetail: Translation<typeof english> = {
     limitedBySeats_other: '{{count}} ቦታዎች ብቻ ቀርተዋል',
   },
   commitment: {
+    acceptFirst: 'ለመቀጠል እዚህ ምልክት ያድርጉ።',
     perRound: {
       daily: 'በየቀኑ የሚከፍሉት',
       weekly: 'በየሳምንቱ የሚከፍሉት',

@@ -47,7 +47,7 @@ export const groupDetail = {
     cancelled: 'This group was cancelled before it started. Nobody owes anything.',
     completed: 'Every round has been drawn.',
     newTermsTitle: 'The terms have changed',
-    newTerms: 'Accept them or leave. The group cannot start until everyone has.',
+    newTerms: 'Accept them or leave. The group cannot start until every member has decided.',
     requestedTitle: 'Waiting for the organizer',
     requested_one: "You asked for {{count}} share. We'll tell you when they answer.",
     requested_other: "You asked for {{count}} shares. We'll tell you when they answer.",
@@ -57,6 +57,8 @@ export const groupDetail = {
     full: 'Every seat is taken. One opens again only if a member leaves before the start.',
   },
   overview: {
+    about: 'About',
+    verified: 'A Zur reviewer has approved this group.',
     myContribution: 'My contribution',
     paid: 'Paid so far',
     outstanding: 'Still to pay',
@@ -71,6 +73,7 @@ export const groupDetail = {
     membersOnly: 'Only members see the winners.',
   },
   members: {
+    overdue: 'Overdue',
     count_one: '{{count}} member',
     count_other: '{{count}} members',
     sharesTaken: '{{filled}} of {{total}} shares taken',
@@ -90,6 +93,7 @@ export const groupDetail = {
     limitedBySeats_other: 'Only {{count}} seats left',
   },
   commitment: {
+    acceptFirst: 'Tick this box to continue.',
     perRound: {
       daily: 'You pay each day',
       weekly: 'You pay each week',

@@ -16,10 +16,12 @@ import type { RootScreenProps } from '@/types/navigation';
 import { listGroupActions, type GroupAction } from '@/utils/groupActions';
 import { hasGroupStarted, isActiveMember } from '@/utils/groups';
 
-export function GroupDetailScreen({
-  navigation,
-  route,
-}: RootScreenProps<'GroupDetail'>): ReactElement {
+export function GroupDetailScreen(props: RootScreenProps<'GroupDetail'>): ReactElement {
+  // A link can replace groupId while the screen is open, and no state may carry over.
+  return <GroupDetail key={props.route.params.groupId} {...props} />;
+}
+
+function GroupDetail({ navigation, route }: RootScreenProps<'GroupDetail'>): ReactElement {
   const { t } = useTranslation();
   const { groupId, joinCode, tab = 'overview' } = route.params;
   const groupQuery = useGroup(groupId, joinCode);
