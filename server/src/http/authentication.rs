@@ -1,13 +1,16 @@
 //! Extractors that admit a signed-in user or a reviewer.
 
-use actix_web::dev::Payload;
+use std::future::{Ready, ready};
+
+use actix_web::body::{BoxBody, MessageBody};
+use actix_web::dev::{Payload, ServiceRequest, ServiceResponse};
 use actix_web::http::header::AUTHORIZATION;
-use actix_web::{FromRequest, HttpRequest};
-use futures_util::future::LocalBoxFuture;
+use actix_web::middleware::Next;
+use actix_web::{FromRequest, HttpMessage, HttpRequest};
 use uuid::Uuid;
 
 use super::State;
-use crate::auth::sessions::{AuthenticatedSession, authenticate_access_token};
+use crate::auth::sessions::authenticate_access_token;
 use crate::domain::Role;
 use crate::errors::{ApiError, RequestError, Result};
 
@@ -27,45 +30,54 @@ pub struct Reviewer {
 
 impl FromRequest for CurrentUser {
     type Error = ApiError;
-    type Future = LocalBoxFuture<'static, Result<Self>>;
+    type Future = Ready<Result<Self>>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        let request = request.clone();
-        Box::pin(async move {
-            let session = authenticate_request(&request).await?;
-            Ok(Self {
-                id: session.user_id,
-                session_id: session.id,
-                role: session.role,
-            })
-        })
+        ready(get_current_user(request))
     }
 }
 
 impl FromRequest for Reviewer {
     type Error = ApiError;
-    type Future = LocalBoxFuture<'static, Result<Self>>;
+    type Future = Ready<Result<Self>>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        let request = request.clone();
-        Box::pin(async move {
-            let session = authenticate_request(&request).await?;
-            match session.role {
-                Role::Reviewer => Ok(Self {
-                    id: session.user_id,
-                }),
-                Role::Member => Err(RequestError::Forbidden.into()),
-            }
-        })
+        ready(get_current_user(request).and_then(|user| match user.role {
+            Role::Reviewer => Ok(Self { id: user.id }),
+            Role::Member => Err(RequestError::Forbidden.into()),
+        }))
     }
 }
 
-async fn authenticate_request(request: &HttpRequest) -> Result<AuthenticatedSession> {
-    let state = request
-        .app_data::<State>()
-        .expect("AppState is not registered as app data");
-    let access_token = get_bearer_token(request).ok_or(RequestError::Unauthenticated)?;
-    authenticate_access_token(state, access_token).await
+fn get_current_user(request: &HttpRequest) -> Result<CurrentUser> {
+    let user = request.extensions().get::<CurrentUser>().copied();
+    Ok(user.ok_or(RequestError::Unauthenticated)?)
+}
+
+/// Attaches the [`CurrentUser`] of a valid bearer token to the request.
+///
+/// A handler's extractors run concurrently and the first failure answers. If the session were
+/// looked up in an extractor, a revoked token with an invalid body would get 422 instead of 401.
+pub(super) async fn identify_user(
+    state: State,
+    request: ServiceRequest,
+    next: Next<impl MessageBody + 'static>,
+) -> actix_web::Result<ServiceResponse<BoxBody>> {
+    if let Some(access_token) = get_bearer_token(request.request()) {
+        match authenticate_access_token(&state, access_token).await {
+            Ok(session) => {
+                request.extensions_mut().insert(CurrentUser {
+                    id: session.user_id,
+                    session_id: session.id,
+                    role: session.role,
+                });
+            }
+            // Public routes accept the request anyway.
+            Err(ApiError::Request(RequestError::Unauthenticated)) => {}
+            Err(error) => return Ok(request.error_response(error)),
+        }
+    }
+    Ok(next.call(request).await?.map_into_boxed_body())
 }
 
 pub fn get_bearer_token(request: &HttpRequest) -> Option<&str> {

@@ -13,6 +13,7 @@ use actix_web::{App, Error, HttpServer};
 use utoipa_actix_web::AppExt;
 
 use super::State;
+use super::authentication::identify_user;
 use super::limits::{RequestLimiter, RequestLimits, enforce_limits};
 use super::request_log::log_request;
 use super::routes::configure_routes;
@@ -75,6 +76,7 @@ pub fn create_app(
         .into_app()
         .app_data(state)
         .app_data(limiter)
+        .wrap(from_fn(identify_user))
         .wrap(from_fn(enforce_limits))
         .wrap(from_fn(add_server_time))
         .wrap(from_fn(log_request))

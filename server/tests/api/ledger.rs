@@ -94,13 +94,7 @@ impl TestApp {
         let reviewer = self.create_reviewer("Hana Girma").await;
         for payout in reviewer.get("/review/payouts").await.expect_items() {
             self.clock.advance_time(TimeDelta::minutes(1));
-            let id = get_string(&payout, "id");
-            let acknowledgement = json!({ "acknowledgeShortfall": true });
-            let reference = json!({ "transferReference": format!("FT{}", &id[24..]) });
-            for (action, body) in [("send", acknowledgement), ("confirm", reference)] {
-                let path = format!("/review/payouts/{id}/{action}");
-                reviewer.post(&path, body).await.expect_success();
-            }
+            reviewer.transfer_payout(&get_string(&payout, "id")).await;
         }
     }
 }

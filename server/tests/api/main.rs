@@ -6,6 +6,7 @@ mod accounts;
 mod auth;
 mod dashboard;
 mod dues;
+mod faults;
 mod groups;
 mod ledger;
 mod memberships;

@@ -101,6 +101,8 @@ impl TestApp {
     /// Stops the server and starts a new one on the same data and port. Clients stay signed in.
     pub async fn restart(&mut self) {
         self.stop().await;
+        self.provider
+            .set_webhook_target(create_http_client(), &self.base_url);
         let state = AppState::open(self.state.settings.clone(), self.state.gateways.clone());
         self.state = State::new(state.await.unwrap());
         self.server = spawn_server(&self.state, &self.listener, build_unlimited_rates());

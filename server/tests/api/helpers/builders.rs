@@ -71,6 +71,16 @@ impl Member {
         ApiResponse::fetch(request.json(&body)).await
     }
 
+    /// As a reviewer, claims a pending payout and confirms its transfer.
+    pub async fn transfer_payout(&self, payout_id: &str) {
+        let acknowledgement = json!({ "acknowledgeShortfall": true });
+        let reference = json!({ "transferReference": format!("FT{}", &payout_id[24..]) });
+        for (action, body) in [("send", acknowledgement), ("confirm", reference)] {
+            let path = format!("/review/payouts/{payout_id}/{action}");
+            self.post(&path, body).await.expect_success();
+        }
+    }
+
     /// Creates an initiated payment. `body` has `dueIds` or `amount`.
     pub async fn create_payment(&self, body: Value) -> Value {
         let idempotency_key = Uuid::now_v7().to_string();

@@ -5,7 +5,7 @@ mod commands;
 mod health;
 mod limits;
 mod payment_gateway;
-mod production;
+pub mod production;
 pub mod production_server;
 pub mod push_relay;
 mod scheduler;
