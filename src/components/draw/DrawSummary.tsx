@@ -73,8 +73,8 @@ export function DrawSummary({
       ) : (
         <SealCard verification={verification} onExplain={onExplain} />
       )}
-      <Card variant="onBrand">
-        <RoundCollection round={round} shareCount={round.shares.length} isOnBrand />
+      <Card>
+        <RoundCollection round={round} shareCount={round.shares.length} />
       </Card>
     </Stack>
   );

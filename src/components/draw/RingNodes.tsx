@@ -7,11 +7,16 @@ import { brandColors, lightTheme } from '@/theme';
 import { computeShareFrame, type RingLayout } from '@/utils/ringLayout';
 
 const DIAL_LABEL_SIZE = 26;
+const DIAL_MARGIN = 20;
+const DISC_MARGIN = 5;
+/** The member's own dots stay easy to find among 100. */
+const MIN_OWN_NODE_SIZE = 15;
 
 export type NodeKind = 'own' | 'eligible' | 'won';
 
 export const nodeStyles = StyleSheet.create({
   own: {
+    zIndex: 1,
     backgroundColor: lightTheme.tones.info.solid,
     borderWidth: 1.5,
     borderColor: brandColors.white,
@@ -38,12 +43,17 @@ export const RingNodes = memo(function RingNodes({
   isDimmed,
 }: RingNodesProps): ReactElement {
   const eligibleIds = new Set(eligibleShares.map((share) => share.id));
+  const discRadius = layout.radius - layout.nodeSize / 2 - DISC_MARGIN;
 
   function renderNode(share: Share): ReactElement {
     const eligibleKind = share.userId === userId ? 'own' : 'eligible';
     const kind: NodeKind = eligibleIds.has(share.id) ? eligibleKind : 'won';
     const isMuted = isDimmed && kind === 'eligible';
-    const size = layout.nodeSize * (kind === 'won' ? 0.8 : 1);
+    const size = {
+      own: Math.max(layout.nodeSize, MIN_OWN_NODE_SIZE),
+      eligible: layout.nodeSize,
+      won: layout.nodeSize * 0.8,
+    }[kind];
     const frame = computeShareFrame(layout, share.index, size);
     return (
       <View key={share.id} style={[styles.box, nodeStyles[kind], isMuted && styles.muted, frame]}>
@@ -65,7 +75,7 @@ export const RingNodes = memo(function RingNodes({
   }
 
   function renderDialLabel({ id, index }: Share): ReactElement {
-    const radius = layout.radius - layout.nodeSize / 2 - DIAL_LABEL_SIZE / 2;
+    const radius = layout.radius - layout.nodeSize / 2 - DIAL_MARGIN;
     return (
       <View
         key={id}
@@ -79,7 +89,8 @@ export const RingNodes = memo(function RingNodes({
   }
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={[styles.box, styles.disc, computeShareFrame(layout, 1, 2 * discRadius, 0)]} />
       {shares.map(renderNode)}
       <View style={StyleSheet.absoluteFill}>
         {!layout.areNodesNumbered &&
@@ -90,6 +101,9 @@ export const RingNodes = memo(function RingNodes({
 });
 
 const styles = StyleSheet.create({
-  box: { position: 'absolute', alignItems: 'center', justifyContent: 'center', borderRadius: 100 },
+  box: { position: 'absolute', alignItems: 'center', justifyContent: 'center', borderRadius: 200 },
+  layer: { zIndex: 0 },
+  // Dark enough for gold text to have a contrast of 4.5:1.
+  disc: { backgroundColor: `${brandColors.deepGreen}B3` },
   muted: { backgroundColor: `${brandColors.white}2E` },
 });

@@ -37,7 +37,7 @@ export function NextDrawCard({ group }: { group: Group }): ReactElement | null {
         />
         <Icon name="chevron-forward" size={18} color="gold" />
       </Row>
-      {round && <RoundCollection round={round} shareCount={group.totalShares} />}
+      {round && <RoundCollection round={round} shareCount={group.totalShares} isOnTint />}
       {roundsQuery.isLoading && <Skeleton height={35} />}
     </Card>
   );

@@ -9,15 +9,14 @@ import { joinDetails } from '@/utils/text';
 interface RoundCollectionProps {
   round: Round;
   shareCount: number;
-  /** For a green card instead of a gold one. */
-  isOnBrand?: boolean;
+  isOnTint?: boolean;
 }
 
 /** What has been collected for a round, against its pot. */
 export function RoundCollection({
   round,
   shareCount,
-  isOnBrand = false,
+  isOnTint,
 }: RoundCollectionProps): ReactElement {
   const { t } = useTranslation();
   const collection = formatCollection(t, round);
@@ -29,10 +28,9 @@ export function RoundCollection({
         value={round.collectedAmount}
         total={round.potAmount}
         accessibilityLabel={collection}
-        tone={isOnBrand ? 'gold' : 'primary'}
-        isOnTint
+        isOnTint={isOnTint}
       />
-      <Text variant="caption" color={isOnBrand ? 'onBrand' : 'neutral'}>
+      <Text variant="caption" color="neutral">
         {joinDetails(collection, paidShares)}
       </Text>
     </Stack>

@@ -80,7 +80,7 @@ export const draw = {
     outcome: 'Divided by {{divisor}}, the remainder is {{remainder}}. That picks share {{number}}.',
     limitsTitle: 'What this proves',
     limits:
-      'Nobody changed the result after your phone saved the seal. You still trust Zur to choose the seeds at random and keep them secret.',
+      'If your phone saved the seal before the draw and the check passes, nobody has changed the result since. You still trust Zur to choose the seeds at random and keep them secret.',
     copyAll: 'Copy all values',
   },
   timeline: {
