@@ -15,6 +15,9 @@ use self::writer::Writer;
 use crate::errors::Result;
 
 const BUSY_TIMEOUT: Duration = Duration::from_secs(5);
+/// A checkpoint blocks writes while it waits for a reader, such as a backup, so it must give up
+/// well before they do.
+const CHECKPOINT_TIMEOUT: Duration = Duration::from_secs(1);
 const STATEMENT_CACHE_CAPACITY: usize = 256;
 const READER_COUNT: u32 = 8;
 const MAX_WAL_BYTE_COUNT: u64 = 64 * 1024 * 1024;
@@ -68,7 +71,8 @@ impl Database {
 
     /// Moves every committed page into the database file and empties the WAL.
     pub async fn truncate_wal(&self) -> anyhow::Result<()> {
-        let mut connection = create_writer_options(&self.path).connect().await?;
+        let options = create_writer_options(&self.path).busy_timeout(CHECKPOINT_TIMEOUT);
+        let mut connection = options.connect().await?;
         let is_busy: bool = sqlx::query_scalar("PRAGMA wal_checkpoint(TRUNCATE)")
             .fetch_one(&mut connection)
             .await?;
