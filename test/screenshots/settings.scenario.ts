@@ -35,7 +35,7 @@ test('offline with a long name', async ({ context, page, server, openApp, captur
   await context.setOffline(true);
   await capture('settings-offline');
 
-  await page.getByText('Set up a fingerprint or face').scrollIntoViewIfNeeded();
+  await page.getByText('Security').evaluate((heading) => heading.scrollIntoView());
   await capture('settings-not-enrolled');
 });
 
