@@ -28,7 +28,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   return (
     <View
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+      style={styles.container}
     >
       {/* Fades out the content that scrolls behind and below the bar. */}
       <LinearGradient
@@ -36,7 +36,10 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
         locations={[0, 0.6]}
         style={StyleSheet.absoluteFill}
       />
-      <View role="tablist" style={styles.bar}>
+      <View
+        role="tablist"
+        style={[styles.bar, { marginBottom: Math.max(insets.bottom, spacing.md) }]}
+      >
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
           const label = t(`common.tabs.${name}`);

@@ -239,6 +239,16 @@ describe('the group screen', () => {
     expect(await screen.findByText('Limit per member')).toBeOnTheScreen();
   });
 
+  it('opens the Pay tab for the overdue amount', async () => {
+    const group = await createStartedGroup(server, { organizer, members: [member] });
+    await server.advanceClock({ days: 3 });
+    await openGroup(group);
+
+    await pressButton('Pay 500 birr overdue');
+
+    expect(await screen.findByRole('button', { name: 'Pay 500 birr' })).toBeOnTheScreen();
+  });
+
   it('hides the member list from an outsider', async () => {
     await openGroup(await createPublicGroup());
 

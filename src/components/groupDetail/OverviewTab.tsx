@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { GroupDetail } from '@/api/generated/types.gen';
 import { GroupTerms } from '@/components/groups/GroupTerms';
+import { NotificationPermissionCard } from '@/components/notifications/NotificationPermissionCard';
 import { NextDrawCard } from '@/components/rounds/NextDrawCard';
 import { Amount, ListBody, ListRow, SectionHeader, Tile } from '@/components/ui';
 import { formatWeekdayDate } from '@/utils/dates';
@@ -42,6 +43,7 @@ export function OverviewTab({ group, onRefresh }: GroupTabProps): ReactElement {
       <GroupStatusBanner group={group} />
       {group.status === 'active' && isActiveMember(group) && <NextDrawCard group={group} />}
       {!hasGroupStarted(group) && !isCancelled && <FirstDrawCard group={group} />}
+      {group.myMembership && !isCancelled && <NotificationPermissionCard />}
       {myShareCount !== undefined && !isCancelled && (
         <>
           <SectionHeader title={t('groupDetail.overview.myContribution')} />
