@@ -9,9 +9,14 @@ export function recordServerTime(serverTime: string): void {
   offsetMs = Date.parse(serverTime) - Date.now();
 }
 
+/** Converts a time read from the phone's clock to the server's clock. */
+export function toServerTime(deviceTime: number): number {
+  return deviceTime + offsetMs;
+}
+
 /** Returns the server's current time in milliseconds since the epoch. */
 export function getServerTime(): number {
-  return Date.now() + offsetMs;
+  return toServerTime(Date.now());
 }
 
 /** Calls `listener` several times a second, from one shared timer. Returns the unsubscriber. */

@@ -5,7 +5,15 @@ import type { GroupDetail } from '@/api/generated/types.gen';
 import { GroupTerms } from '@/components/groups/GroupTerms';
 import { NotificationPermissionCard } from '@/components/notifications/NotificationPermissionCard';
 import { NextDrawCard } from '@/components/rounds/NextDrawCard';
-import { Amount, ListBody, ListRow, SectionHeader, Tile } from '@/components/ui';
+import {
+  Amount,
+  ListBody,
+  ListRow,
+  ListSkeleton,
+  SectionHeader,
+  Skeleton,
+  Tile,
+} from '@/components/ui';
 import { formatWeekdayDate } from '@/utils/dates';
 import { hasGroupStarted, isActiveMember } from '@/utils/groups';
 
@@ -19,6 +27,18 @@ const COLLAPSED_ROUND_COUNT = 4;
 export interface GroupTabProps {
   group: GroupDetail;
   onRefresh: () => Promise<unknown>;
+}
+
+export function OverviewSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={104} />
+      <Skeleton width="30%" height={20} />
+      <ListSkeleton rowCount={1} />
+      <Skeleton width="30%" height={20} />
+      <ListSkeleton />
+    </>
+  );
 }
 
 export function OverviewTab({ group, onRefresh }: GroupTabProps): ReactElement {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { createStyles, radius, spacing } from '@/theme';
 import { formatRecentTime } from '@/utils/dates';
+import { toServerTime } from '@/utils/serverClock';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -11,7 +12,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 
 interface OfflineNoticeProps {
-  /** When the content on screen was fetched, in milliseconds since the epoch. */
+  /** When the content on screen was fetched, in epoch milliseconds on the phone's clock. */
   updatedAt?: number;
   /** Set while the last refresh has failed. The notice then also shows online, with Retry. */
   onRetry?: () => void;
@@ -32,7 +33,7 @@ export function OfflineNotice({
 
   const message = updatedAt
     ? t(isOnline ? 'common.refreshFailed' : 'common.offline.lastUpdated', {
-        time: formatRecentTime(t, updatedAt),
+        time: formatRecentTime(t, toServerTime(updatedAt)),
       })
     : t('common.offline.title');
 

@@ -13,7 +13,7 @@ async function renderQuery(state: Partial<QueryState<string>>, isOnline = true):
   recordServerTime('2027-01-10T13:00:00Z');
   const query = {
     data: undefined,
-    dataUpdatedAt: Date.parse('2027-01-10T12:42:00Z'),
+    dataUpdatedAt: Date.now() - 18 * 60_000,
     error: null,
     refetch: jest.fn(),
     ...state,

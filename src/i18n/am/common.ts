@@ -14,7 +14,6 @@ export const common: Translation<typeof english> = {
     clear: 'ያጽዱ',
     close: 'ይዝጉ',
     continue: 'ይቀጥሉ',
-    copy: 'ይቅዱ',
     done: 'ጨርሻለሁ',
     edit: 'ያስተካክሉ',
     more: 'ተጨማሪ አማራጮች',

@@ -11,7 +11,6 @@ export const common = {
     clear: 'Clear',
     close: 'Close',
     continue: 'Continue',
-    copy: 'Copy',
     done: 'Done',
     edit: 'Edit',
     more: 'More actions',

@@ -6,9 +6,8 @@ import { GroupActionButton } from '@/components/groupDetail/GroupActionButton';
 import { GroupHeader } from '@/components/groupDetail/GroupHeader';
 import { GroupSheets, type OpenGroupSheet } from '@/components/groupDetail/GroupSheets';
 import { MembersTab } from '@/components/groupDetail/MembersTab';
-import { OverviewTab } from '@/components/groupDetail/OverviewTab';
+import { OverviewSkeleton, OverviewTab } from '@/components/groupDetail/OverviewTab';
 import { PlannedTimeline } from '@/components/groupDetail/PlannedTimeline';
-import { GroupCardSkeleton } from '@/components/groups/GroupCard';
 import { RoundTimeline } from '@/components/rounds/RoundTimeline';
 import { Button, EmptyState, Header, QueryView, Screen, ScrollBody } from '@/components/ui';
 import { useGroup } from '@/hooks/groups/useGroup';
@@ -59,7 +58,7 @@ function GroupDetail({ navigation, route }: RootScreenProps<'GroupDetail'>): Rea
     }
     const Tab = tab === 'timeline' ? PlannedTimeline : OverviewTab;
     return (
-      <QueryView query={groupQuery} skeleton={<GroupCardSkeleton />}>
+      <QueryView query={groupQuery} skeleton={<OverviewSkeleton />}>
         {(detail) => <Tab group={detail} onRefresh={groupQuery.refetch} />}
       </QueryView>
     );
