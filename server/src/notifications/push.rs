@@ -1,5 +1,7 @@
 //! Push tokens, and the delivery of the outbox.
 
+use std::slice;
+
 use chrono::TimeDelta;
 use futures_util::future::join_all;
 use serde_json::{Value, json};
@@ -18,23 +20,17 @@ const MAX_RETRY_DELAY: TimeDelta = TimeDelta::hours(1);
 /// An older push would mislead. Its inbox item remains.
 const MAX_PUSH_AGE: TimeDelta = TimeDelta::hours(24);
 
-/// Moves `token` to this session, or removes the session's token. Without a relay nothing is
-/// stored. Returns whether the session now receives pushes.
-pub async fn set_push_token(
-    state: &AppState,
-    session_id: Uuid,
-    token: Option<PushToken>,
-) -> Result<bool> {
-    let token = token.filter(|_| state.gateways.push_sender.is_some());
+/// Moves `token` to this session. Without a relay it stores nothing and returns false.
+pub async fn set_push_token(state: &AppState, session_id: Uuid, token: PushToken) -> Result<bool> {
+    if state.gateways.push_sender.is_none() {
+        return Ok(false);
+    }
     state
         .database
         .run_write_transaction(async move |connection| {
-            if let Some(token) = &token {
-                push_queries::delete_push_tokens(connection, std::slice::from_ref(&token.value))
-                    .await?;
-            }
-            push_queries::update_push_token(connection, session_id, token.as_ref()).await?;
-            Ok(token.is_some())
+            push_queries::delete_push_tokens(connection, slice::from_ref(&token.value)).await?;
+            push_queries::update_push_token(connection, session_id, &token).await?;
+            Ok(true)
         })
         .await
 }

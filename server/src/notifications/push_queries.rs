@@ -102,12 +102,12 @@ pub async fn delete_push_tokens(
 pub async fn update_push_token(
     connection: &mut SqliteConnection,
     session_id: Uuid,
-    token: Option<&PushToken>,
+    token: &PushToken,
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE sessions SET push_token = ?, push_platform = ? WHERE id = ?",
-        token.map(|token| token.value.as_str()),
-        token.map(|token| token.platform),
+        token.value,
+        token.platform,
         session_id
     )
     .execute(connection)

@@ -1,5 +1,5 @@
 use actix_web::web::{Json, Path, Query};
-use actix_web::{HttpResponse, delete, get, post, put};
+use actix_web::{HttpResponse, get, post, put};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -21,7 +21,6 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(mark_all_notifications_read)
         .service(mark_notification_read)
         .service(register_push_token)
-        .service(delete_push_token)
         .service(list_reminders);
 }
 
@@ -99,16 +98,8 @@ async fn register_push_token(
         value: parse_line("token", &request.token, 1..=4096)?,
         platform: request.platform,
     };
-    let is_push_enabled = push::set_push_token(&state, user.session_id, Some(token)).await?;
+    let is_push_enabled = push::set_push_token(&state, user.session_id, token).await?;
     Ok(Json(PushRegistration { is_push_enabled }))
-}
-
-/// Stop pushes to this session.
-#[utoipa::path(operation_id = "deletePushToken", tag = "notifications", responses((status = NO_CONTENT)))]
-#[delete("/me/push-token")]
-async fn delete_push_token(state: State, user: CurrentUser) -> Result<HttpResponse> {
-    push::set_push_token(&state, user.session_id, None).await?;
-    Ok(HttpResponse::NoContent().finish())
 }
 
 /// List the next reminders, at most 60, for a phone that schedules them itself.
