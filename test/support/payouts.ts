@@ -22,7 +22,12 @@ interface WinOptions extends Partial<NewGroup> {
 export async function createWonPayout(
   server: DevServer,
   winner: Member,
-  { shareAmount = 50_000, paidAmount = 2 * shareAmount, roundNumber = 1, ...terms }: WinOptions = {},
+  {
+    shareAmount = 50_000,
+    paidAmount = 2 * shareAmount,
+    roundNumber = 1,
+    ...terms
+  }: WinOptions = {},
 ): Promise<Payout> {
   const { client } = winner;
   const group = await createStartedGroup(server, {
