@@ -13,8 +13,8 @@ it.each([304, 340])('keeps adjacent nodes apart for 2 to 100 shares at %i points
   expect(overlappingCounts).toEqual([]);
 });
 
-it('numbers the nodes of 20 shares, but not of 100, on the smallest phone', () => {
-  expect(computeRingLayout(20, 304).areNodesNumbered).toBe(true);
+it('numbers the nodes of 30 shares, but not of 100, on the smallest phone', () => {
+  expect(computeRingLayout(30, 304).areNodesNumbered).toBe(true);
   expect(computeRingLayout(100, 304).areNodesNumbered).toBe(false);
 });
 

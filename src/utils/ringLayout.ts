@@ -1,8 +1,9 @@
 const MAX_NODE_SIZE = 48;
 /** A smaller node cannot hold a legible two-digit number. */
-const MIN_NUMBERED_NODE_SIZE = 26;
+const MIN_NUMBERED_NODE_SIZE = 22;
+const MAX_DOT_SIZE = 12;
 /** The part of the circumference that the nodes cover. */
-const NODE_FILL_RATIO = 0.8;
+const NODE_FILL_RATIO = 0.88;
 /** Room outside the ring for the enlarged node of the winner. */
 const RING_MARGIN = 32;
 
@@ -20,12 +21,13 @@ export function computeRingLayout(shareCount: number, size: number): RingLayout 
   const radius = size / 2 - RING_MARGIN;
   const arcLength = (2 * Math.PI * radius) / shareCount;
   const nodeSize = Math.min(MAX_NODE_SIZE, size / 7.5, arcLength * NODE_FILL_RATIO);
+  const areNodesNumbered = nodeSize >= MIN_NUMBERED_NODE_SIZE;
   return {
     size,
     shareCount,
     radius,
-    nodeSize,
-    areNodesNumbered: nodeSize >= MIN_NUMBERED_NODE_SIZE,
+    nodeSize: areNodesNumbered ? nodeSize : Math.min(nodeSize, MAX_DOT_SIZE),
+    areNodesNumbered,
     dialStep: shareCount > 50 ? 10 : 5,
   };
 }

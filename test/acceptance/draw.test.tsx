@@ -4,6 +4,7 @@ import { AccessibilityInfo, Linking } from 'react-native';
 
 import * as sdk from '@/api/generated/sdk.gen';
 import type { RoundDetail } from '@/api/generated/types.gen';
+import * as socketEvents from '@/hooks/rounds/applySocketEvent';
 import { loadCommitments } from '@/platform/drawCommitments';
 
 import type { FakeDevice } from '../fakes/FakeDevice';
@@ -80,7 +81,11 @@ it('acceptance check 8: the winner appears at drawAt, and the seed and the formu
 
 it('shows the result from the socket without waiting for a request', async () => {
   const setup = await createDraw();
+  const applyEvent = jest.spyOn(socketEvents, 'applySocketEvent');
   await openCountdown(setup);
+  await waitFor(() =>
+    expect(applyEvent.mock.calls.map(([, { type }]) => type)).toContain('joined'),
+  );
   jest.spyOn(sdk, 'getRound').mockReturnValue(new Promise(() => {}));
 
   await server.setClock(setup.round.drawAt);

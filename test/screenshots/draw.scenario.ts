@@ -62,7 +62,7 @@ test('own win with a deduction', async ({ page, server, openApp, capture }) => {
   await capture('own-win');
 });
 
-for (const shareCount of [24, 40, 100]) {
+for (const shareCount of [30, 50, 100]) {
   test(`ring of ${shareCount} shares`, async ({ page, server, openApp, capture }) => {
     const { members, round } = await createDraw(server, 9, NAMES.slice(0, 3), {
       name: LONG_NAME,

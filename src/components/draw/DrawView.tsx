@@ -93,6 +93,8 @@ export function DrawView({ round, query, onBack }: DrawViewProps): ReactElement 
     >
       <QueryNotice query={query} />
       <DrawShareList
+        // The result resets the list, which brings the ring into view for the animation.
+        key={round.seed}
         round={round}
         isRevealed={isRevealed}
         onRefresh={query.refetch}

@@ -94,6 +94,7 @@ export const RingNodes = memo(function RingNodes({
       {shares.map(renderNode)}
       <View style={StyleSheet.absoluteFill}>
         {!layout.areNodesNumbered &&
+          !isDimmed &&
           shares.filter(({ index }) => index % layout.dialStep === 0).map(renderDialLabel)}
       </View>
     </View>

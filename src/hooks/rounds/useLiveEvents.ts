@@ -1,11 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { applySocketEvent, invalidateLiveQueries } from '@/api/applySocketEvent';
 import { openSocket } from '@/api/openSocket';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 
+import { applySocketEvent, invalidateLiveQueries } from './applySocketEvent';
 import { useRoundServices } from './useRoundServices';
 
 /**

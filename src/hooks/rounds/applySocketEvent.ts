@@ -1,27 +1,20 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
+import type { RoundDetail, SocketEvent } from '@/api/generated/types.gen';
+import { queryKeys } from '@/api/queryKeys';
+import { fetchGroupRounds, verifyRoundDetail, type RoundServices } from '@/api/verifiedRounds';
+import { invalidateBalances } from '@/hooks/payments/invalidateBalances';
 import { loadCommitments } from '@/platform/drawCommitments';
 import { recordServerTime } from '@/utils/serverClock';
 
-import type { RoundDetail, SocketEvent } from './generated/types.gen';
-import { queryKeys } from './queryKeys';
-import { fetchGroupRounds, verifyRoundDetail, type RoundServices } from './verifiedRounds';
-
 type DrawResult = Extract<SocketEvent, { type: 'draw:result' }>;
 
-/** What a draw, a start or the member's own payment can change. */
-const LIVE_QUERY_KEYS: QueryKey[] = [
-  queryKeys.dashboard,
-  queryKeys.dues,
-  queryKeys.groups.mine,
-  queryKeys.ledger.all,
-  queryKeys.notifications.all,
-  queryKeys.payouts.all,
-  queryKeys.reminders,
-];
-
-function invalidateQueries(queryClient: QueryClient, keys: QueryKey[]): void {
-  keys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
+/** Refetches whatever a draw, a start or the member's own payment can change. */
+export function invalidateLiveQueries(queryClient: QueryClient): void {
+  invalidateBalances(queryClient);
+  for (const queryKey of [queryKeys.payments.all, queryKeys.payouts.all, queryKeys.reminders]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }
 
 function invalidateGroup(queryClient: QueryClient, groupId: string): void {
@@ -30,12 +23,6 @@ function invalidateGroup(queryClient: QueryClient, groupId: string): void {
     queryKey: queryKeys.rounds.all,
     predicate: ({ state }) => (state.data as RoundDetail | undefined)?.groupId === groupId,
   });
-}
-
-/** Refetches whatever an event could have changed while the socket was down. */
-export function invalidateLiveQueries(queryClient: QueryClient): void {
-  const { groups, payments, rounds } = queryKeys;
-  invalidateQueries(queryClient, [...LIVE_QUERY_KEYS, groups.all, payments.all, rounds.all]);
 }
 
 /** Saves the commitments as early as possible, without waiting for the member to open the group. */
@@ -63,9 +50,12 @@ export async function applySocketEvent(services: RoundServices, event: SocketEve
     case 'connected':
       await Promise.all(event.groupIds.map((id) => saveMissingCommitments(services, id)));
       break;
+    case 'joined':
+      // An event may have come between a screen's request and the join.
+      invalidateGroup(queryClient, event.channel.replace('group:', ''));
+      break;
     case 'group:started':
-      invalidateGroup(queryClient, event.groupId);
-      invalidateQueries(queryClient, LIVE_QUERY_KEYS);
+      invalidateLiveQueries(queryClient);
       await saveMissingCommitments(services, event.groupId);
       break;
     case 'heartbeat':
@@ -73,17 +63,11 @@ export async function applySocketEvent(services: RoundServices, event: SocketEve
       recordServerTime(event.serverTime);
       break;
     case 'draw:result':
-      await cacheDrawResult(services, event).finally(() => {
-        invalidateGroup(queryClient, event.groupId);
-        invalidateQueries(queryClient, LIVE_QUERY_KEYS);
-      });
+      await cacheDrawResult(services, event).finally(() => invalidateLiveQueries(queryClient));
       break;
     case 'payment:update':
-      event.groupIds.forEach((groupId) => invalidateGroup(queryClient, groupId));
-      if (event.payment) {
-        const paymentKey = queryKeys.payments.detail(event.payment.id);
-        invalidateQueries(queryClient, [...LIVE_QUERY_KEYS, paymentKey]);
-      }
+      if (event.payment) invalidateLiveQueries(queryClient);
+      else event.groupIds.forEach((groupId) => invalidateGroup(queryClient, groupId));
       break;
   }
 }
