@@ -26,6 +26,7 @@ pub async fn serve_until_signal(
 
     tracing::info!("shutting down");
     let stop_completion = server.handle().stop(true);
+    state.hub.close_all_sockets();
     tokio::join!(stop_completion, server).1?;
     match tokio::time::timeout(JOB_SHUTDOWN_TIMEOUT, scheduler.stop()).await {
         Ok(result) => result?,

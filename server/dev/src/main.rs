@@ -14,6 +14,7 @@ use std::sync::Arc;
 use chrono::TimeDelta;
 use clap::Parser;
 use tracing_subscriber::EnvFilter;
+use zur::domain::Timestamp;
 use zur::gateways::clock::{Clock, SystemClock};
 use zur::gateways::random::SystemRandomSource;
 use zur::jobs::{JOBS, Scheduler};
@@ -56,7 +57,7 @@ async fn main() -> anyhow::Result<()> {
     let mut saved_state = SavedState::open(&arguments.data_directory)?;
     if !saved_state.is_initialized {
         if !arguments.empty {
-            create_demo_data(&saved_state, &listeners).await?;
+            create_demo_data(&saved_state, &listeners, SystemClock.now()).await?;
         }
         saved_state.has_demo_data = !arguments.empty;
         saved_state.is_initialized = true;
@@ -89,10 +90,14 @@ async fn main() -> anyhow::Result<()> {
 }
 
 /// Uses a temporary port, so that no client sees a part of the data or the clock in the past.
-async fn create_demo_data(saved_state: &SavedState, listeners: &Listeners) -> anyhow::Result<()> {
+async fn create_demo_data(
+    saved_state: &SavedState,
+    listeners: &Listeners,
+    now: Timestamp,
+) -> anyhow::Result<()> {
     let mut temporary_listeners = Listeners::bind(Ipv4Addr::LOCALHOST.into(), 0)?;
     temporary_listeners.public_url = listeners.public_url.clone();
-    let clock = AdjustableClock::new_stopped(SystemClock.now());
+    let clock = AdjustableClock::new_stopped(now);
     let random_source = Arc::new(SeededRandomSource::new(1));
     let dev_server =
         DevServer::open(saved_state, &temporary_listeners, clock, random_source).await?;
@@ -108,4 +113,32 @@ async fn create_demo_data(saved_state: &SavedState, listeners: &Listeners) -> an
     idle_scheduler.stop().await?;
     dev_server.state.database.close().await;
     Ok(())
+}
+
+#[cfg(test)]
+mod tests {
+    use chrono::{DateTime, Utc};
+    use zur::audit::audit_ledger;
+    use zur::database::Database;
+
+    use super::*;
+
+    #[tokio::test]
+    async fn demo_data_has_a_clean_ledger_around_midnight_and_at_a_month_end() {
+        for now in ["2027-03-01T00:02:00+03:00", "2027-07-31T23:57:00+03:00"] {
+            let now = now.parse::<DateTime<Utc>>().unwrap().into();
+            let data_directory = tempfile::tempdir().unwrap();
+            let saved_state = SavedState::open(data_directory.path()).unwrap();
+            let listeners = Listeners::bind(Ipv4Addr::LOCALHOST.into(), 0).unwrap();
+
+            create_demo_data(&saved_state, &listeners, now)
+                .await
+                .unwrap();
+
+            let database = Database::open(&data_directory.path().join("zur.db"))
+                .await
+                .unwrap();
+            assert_eq!(audit_ledger(&database.readers).await.unwrap(), []);
+        }
+    }
 }

@@ -21,6 +21,7 @@ pub(super) type SocketId = u64;
 #[derive(Debug, Clone, Copy, PartialEq)]
 pub(super) enum CloseCause {
     ClosedByClient = 1000,
+    ShuttingDown = 1001,
     InternalError = 1011,
     MessageInvalid = 4400,
     /// The token has expired or its session is revoked.
@@ -99,15 +100,26 @@ impl Hub {
     }
 
     pub fn close_session_sockets(&self, session_id: Uuid) {
-        self.close_unauthenticated_sockets(|owner| owner.session_id == session_id);
+        self.close_sockets(CloseCause::Unauthenticated, |owner| {
+            owner.session_id == session_id
+        });
     }
 
     pub fn close_user_sockets(&self, user_id: Uuid) {
-        self.close_unauthenticated_sockets(|owner| owner.user_id == user_id);
+        self.close_sockets(CloseCause::Unauthenticated, |owner| {
+            owner.user_id == user_id
+        });
     }
 
     pub fn close_expired_sockets(&self, now: Timestamp) {
-        self.close_unauthenticated_sockets(|owner| owner.token_expires_at <= now);
+        self.close_sockets(CloseCause::Unauthenticated, |owner| {
+            owner.token_expires_at <= now
+        });
+    }
+
+    /// A graceful shutdown would otherwise wait for the open sockets.
+    pub fn close_all_sockets(&self) {
+        self.close_sockets(CloseCause::ShuttingDown, |_| true);
     }
 
     /// A user at the limit loses the oldest socket, which is usually a dead connection.
@@ -141,7 +153,7 @@ impl Hub {
         }
     }
 
-    fn close_unauthenticated_sockets(&self, is_affected: impl Fn(&SocketOwner) -> bool) {
+    fn close_sockets(&self, cause: CloseCause, is_affected: impl Fn(&SocketOwner) -> bool) {
         let mut registry = self.lock_registry();
         let socket_ids: Vec<SocketId> = registry
             .sockets
@@ -150,7 +162,7 @@ impl Hub {
             .map(|(socket_id, _)| *socket_id)
             .collect();
         for socket_id in socket_ids {
-            registry.close_socket(socket_id, CloseCause::Unauthenticated);
+            registry.close_socket(socket_id, cause);
         }
     }
 

@@ -70,6 +70,16 @@ async fn token_expiry_closes_the_socket() {
 }
 
 #[tokio::test]
+async fn shutdown_closes_the_socket() {
+    let (app, member) = spawn_app_with_member().await;
+    let mut socket = TestSocket::connect(&app, &member).await;
+
+    app.state.hub.close_all_sockets();
+
+    assert_eq!(socket.receive_close_code().await, 1001);
+}
+
+#[tokio::test]
 async fn eleventh_socket_of_a_user_closes_the_oldest() {
     let (app, member) = spawn_app_with_member().await;
 
