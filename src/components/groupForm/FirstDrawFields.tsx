@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PickerField } from '@/components/ui';
 import type { FirstDraw } from '@/hooks/groupManage/useGroupActions';
 import { useAdapters } from '@/platform/AdaptersContext';
-import { addDays, formatLongDate, getToday } from '@/utils/dates';
+import { addDays, formatWeekdayDate, getToday } from '@/utils/dates';
+import { toEthiopianTime } from '@/utils/ethiopianTime';
 
 const MAX_START_DELAY_DAYS = 365;
 
@@ -21,6 +22,7 @@ export function FirstDrawFields({ value, onChange, error }: FirstDrawFieldsProps
   const [openPicker, setOpenPicker] = useState<'date' | 'time'>();
   const { startDate, drawTime } = value;
   const today = getToday();
+  const ethiopianTime = toEthiopianTime(drawTime);
 
   function togglePicker(picker: 'date' | 'time'): void {
     setOpenPicker(picker === openPicker ? undefined : picker);
@@ -33,7 +35,7 @@ export function FirstDrawFields({ value, onChange, error }: FirstDrawFieldsProps
         hint={t('groupForm.startDate.hint')}
         error={error}
         icon="calendar-outline"
-        value={formatLongDate(t, startDate)}
+        value={formatWeekdayDate(t, startDate)}
         onPress={() => togglePicker('date')}
       />
       {openPicker === 'date' && (
@@ -49,7 +51,7 @@ export function FirstDrawFields({ value, onChange, error }: FirstDrawFieldsProps
       )}
       <PickerField
         label={t('groupForm.drawTime.label')}
-        hint={t('groupForm.drawTime.hint')}
+        hint={t(`groupForm.drawTime.hint.${ethiopianTime.period}`, { time: ethiopianTime.time })}
         icon="time-outline"
         value={drawTime}
         onPress={() => togglePicker('time')}

@@ -6,6 +6,7 @@ import type { Group, GroupDetail } from '@/api/generated/types.gen';
 import { Banner, Header, Screen, ScrollBody, Stack } from '@/components/ui';
 import { useGroupForm } from '@/hooks/groupManage/useGroupForm';
 import { useWizardExit } from '@/hooks/groupManage/useWizardExit';
+import { STEP_FIELDS } from '@/utils/groupForm';
 
 import { AboutStep } from './AboutStep';
 import { DatesStep } from './DatesStep';
@@ -28,6 +29,7 @@ export function GroupWizard({ group, onExit, onSaved }: GroupWizardProps): React
   const form = useGroupForm(group);
   const exit = useWizardExit(form);
   const { step, terms, savedGroup } = form;
+  const hasFieldError = STEP_FIELDS[step].some((field) => form.getFieldError(field));
   const canSaveDraft = terms !== undefined && group?.status !== 'open';
 
   // An effect, so that navigation follows the render that lifts the guard against leaving.
@@ -39,6 +41,10 @@ export function GroupWizard({ group, onExit, onSaved }: GroupWizardProps): React
   useEffect(() => {
     scrollView.current?.scrollTo({ y: 0, animated: false });
   }, [step]);
+
+  useEffect(() => {
+    if (hasFieldError) scrollView.current?.scrollTo({ y: 0 });
+  }, [hasFieldError]);
 
   // The header scrolls, which leaves a small phone room for the fields above the keyboard.
   const header = (

@@ -41,6 +41,9 @@ export function SharesStep({ form }: { form: GroupForm }): ReactElement {
         value={values.totalShares}
         onChangeText={(text) => form.setValue('totalShares', text)}
       />
+      {shareAmount !== undefined && totalShares !== undefined && (
+        <PotCard shareAmount={shareAmount} totalShares={totalShares} />
+      )}
       <Card>
         <Field
           label={t('groupForm.maxSharesPerMember.label')}
@@ -66,9 +69,6 @@ export function SharesStep({ form }: { form: GroupForm }): ReactElement {
           onChange={(count) => form.setValue('organizerShareCount', count)}
         />
       </Card>
-      {shareAmount !== undefined && totalShares !== undefined && (
-        <PotCard shareAmount={shareAmount} totalShares={totalShares} />
-      )}
     </>
   );
 }

@@ -17,6 +17,7 @@ import type { GroupFormStep } from '@/utils/groupForm';
 import { formatMoney } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
+import { PotCard } from './PotCard';
 import { ScheduleGrid } from './ScheduleGrid';
 import { ScheduleSummary } from './ScheduleSummary';
 
@@ -66,9 +67,8 @@ export function SummaryStep({ form, terms, group }: SummaryStepProps): ReactElem
         {terms.description ? <Text>{terms.description}</Text> : null}
       </Card>
       {renderStepHeader('shares')}
+      <PotCard shareAmount={terms.shareAmount} totalShares={terms.totalShares} />
       <Card>
-        <KeyValueRow label={t('groups.terms.perShare')} value={formatMoney(t, terms.shareAmount)} />
-        <KeyValueRow label={t('groupForm.totalShares.label')} value={String(terms.totalShares)} />
         <KeyValueRow
           label={t('groupForm.maxSharesPerMember.label')}
           value={t('common.shareCount', { count: terms.maxSharesPerMember })}

@@ -71,17 +71,21 @@ export function ManagedMemberList({
     );
   }
 
-  const invitation = (
-    <EmptyState
-      icon="people-outline"
-      title={t('groupManage.members.aloneTitle')}
-      message={t(`groupManage.members.alone.${group.visibility}`)}
-    >
-      {group.joinCode && (
-        <Button label={t('groupManage.invite.title')} variant="tinted" onPress={onInvite} />
-      )}
-    </EmptyState>
-  );
+  // Requests come first, because answering them is why the organizer is here.
+  const hasRequests = group.pendingRequestCount > 0;
+  const checklist = <StartChecklist group={group} />;
+  const invitation =
+    members.length > 1 ? null : (
+      <EmptyState
+        icon="people-outline"
+        title={t('groupManage.members.aloneTitle')}
+        message={t(`groupManage.members.alone.${group.visibility}`)}
+      >
+        {group.joinCode && (
+          <Button label={t('groupManage.invite.title')} variant="tinted" onPress={onInvite} />
+        )}
+      </EmptyState>
+    );
 
   return (
     <>
@@ -90,8 +94,8 @@ export function ManagedMemberList({
         sections={buildSections(members)}
         keyExtractor={(member) => member.id}
         onRefresh={onRefresh}
-        ListHeaderComponent={<StartChecklist group={group} />}
-        ListFooterComponent={members.length === 1 ? invitation : null}
+        ListHeaderComponent={hasRequests ? null : checklist}
+        ListFooterComponent={hasRequests ? checklist : invitation}
         renderSectionHeader={({ section }) => (
           <SectionHeader title={t(`groupManage.members.${section.key}`)} />
         )}

@@ -59,6 +59,11 @@ export function StartChecklist({ group }: { group: Group }): ReactElement {
           isMet={!hasDatePassed}
         />
       </Stack>
+      {group.startBlockers.includes('notFull') && group.memberCount > 1 && (
+        <Text variant="caption" color="muted">
+          {t('groupManage.readiness.notFullHint')}
+        </Text>
+      )}
     </Card>
   );
 }

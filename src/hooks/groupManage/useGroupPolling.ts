@@ -13,8 +13,14 @@ export function useGroupPolling(groupId: string): void {
     useCallback(() => {
       const timer = setInterval(() => {
         if (!focusManager.isFocused()) return;
-        const filters = { queryKey: queryKeys.groups.detail(groupId) };
-        void queryClient.invalidateQueries(filters, { cancelRefetch: false });
+        void queryClient.invalidateQueries(
+          {
+            queryKey: queryKeys.groups.detail(groupId),
+            // Refetching a query without data would replace its error with the skeleton.
+            predicate: ({ state }) => state.data !== undefined,
+          },
+          { cancelRefetch: false },
+        );
       }, POLLING_INTERVAL_MS);
       return () => clearInterval(timer);
     }, [groupId, queryClient]),

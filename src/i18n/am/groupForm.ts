@@ -6,7 +6,7 @@ export const groupForm: Translation<typeof english> = {
   editTitle: 'እቁቡን ያስተካክሉ',
   stepLabel: 'ደረጃ {{number}} ከ{{total}}፦ {{name}}',
   steps: { about: 'ስለ እቁቡ', shares: 'ድርሻዎች', dates: 'ቀኖች', summary: 'ማጠቃለያ' },
-  name: { label: 'የእቁቡ ስም', placeholder: 'የመርካቶ ነጋዴዎች' },
+  name: { label: 'የእቁቡ ስም', placeholder: 'ለምሳሌ፦ የመርካቶ ነጋዴዎች' },
   description: {
     label: 'መግለጫ (ግዴታ አይደለም)',
     placeholder: 'እቁቡ ለማን ነው? ለምንስ ይቆጥባሉ?',
@@ -24,10 +24,18 @@ export const groupForm: Translation<typeof english> = {
   },
   maxSharesPerMember: { label: 'የአንድ አባል ገደብ', hint: 'አንድ ሰው ቢበዛ የሚይዘው ድርሻ' },
   organizerShareCount: { label: 'የእኔ ድርሻዎች', hint: 'ቢያንስ አንድ ይይዛሉ' },
-  pot: { label: 'የየዙሩ የእቁብ መጠን', formula: '{{amount}} × {{shares}}' },
+  pot: { label: 'በየዙሩ የሚወጣው እቁብ', formula: '{{amount}} × {{shares}}' },
   cycle: { label: 'አባላት በየስንት ጊዜው ይከፍላሉ' },
-  startDate: { label: 'መጀመሪያ ቀን', hint: 'የመጀመሪያው መዋጮና ዕጣ በዚህ ቀን ነው። ቀኑ በአውሮፓውያን አቆጣጠር ነው።' },
-  drawTime: { label: 'የዕጣ ሰዓት', hint: 'በ24 ሰዓት ዓለም አቀፍ አቆጣጠር፦ 18:00 ማለት ከምሽቱ 12 ሰዓት ነው።' },
+  startDate: { label: 'መጀመሪያ ቀን', hint: 'የመጀመሪያው መዋጮና ዕጣ ቀን (እ.ኤ.አ.)።' },
+  drawTime: {
+    label: 'የዕጣ ሰዓት',
+    hint: {
+      night: 'በኢትዮጵያ ሰዓት አቆጣጠር ከሌሊቱ {{time}} ማለት ነው።',
+      morning: 'በኢትዮጵያ ሰዓት አቆጣጠር ከጠዋቱ {{time}} ማለት ነው።',
+      afternoon: 'በኢትዮጵያ ሰዓት አቆጣጠር ከቀኑ {{time}} ማለት ነው።',
+      evening: 'በኢትዮጵያ ሰዓት አቆጣጠር ከምሽቱ {{time}} ማለት ነው።',
+    },
+  },
   summary: {
     schedule: 'መርሐ ግብር',
     myContribution: 'በየዙሩ የሚከፍሉት',

@@ -3,7 +3,7 @@ export const groupForm = {
   editTitle: 'Edit the group',
   stepLabel: 'Step {{number}} of {{total}}: {{name}}',
   steps: { about: 'About', shares: 'Shares', dates: 'Dates', summary: 'Summary' },
-  name: { label: 'Group name', placeholder: 'Merkato Traders' },
+  name: { label: 'Group name', placeholder: 'For example, Merkato Traders' },
   description: {
     label: 'Description (optional)',
     placeholder: 'Who is it for, and what are you saving toward?',
@@ -26,7 +26,12 @@ export const groupForm = {
   startDate: { label: 'Start date', hint: 'The first dues and the first draw are on this day.' },
   drawTime: {
     label: 'Draw time',
-    hint: '24-hour international time: 18:00 is 12 in the evening, Ethiopian time.',
+    hint: {
+      night: 'That is {{time}} at night on the Ethiopian clock.',
+      morning: 'That is {{time}} in the morning on the Ethiopian clock.',
+      afternoon: 'That is {{time}} in the afternoon on the Ethiopian clock.',
+      evening: 'That is {{time}} in the evening on the Ethiopian clock.',
+    },
   },
   summary: {
     schedule: 'Schedule',

@@ -96,6 +96,7 @@ export const groupManage = {
     pendingReview: 'A reviewer has to approve the group',
     notFull_one: '{{count}} share is not taken yet',
     notFull_other: '{{count}} shares are not taken yet',
+    notFullHint: 'To start with fewer, edit the group and lower its total shares.',
     termsAccepted: 'Everyone has accepted the terms',
     termsNotAccepted_one: "{{count}} member hasn't accepted the new terms",
     termsNotAccepted_other: "{{count}} members haven't accepted the new terms",

@@ -74,7 +74,6 @@ export function InviteScreen({ navigation, route }: RootScreenProps<'Invite'>): 
         <Statistics
           items={[
             { label: t('groups.terms.pot'), value: formatMoney(t, group.potAmount) },
-            { label: t('groups.terms.perShare'), value: formatMoney(t, group.shareAmount) },
             { label: t('groupManage.seatsLeft'), value: String(group.availableShareCount) },
           ]}
         />

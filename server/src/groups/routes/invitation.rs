@@ -1,5 +1,5 @@
-use actix_web::http::header::{CONTENT_SECURITY_POLICY, ContentType};
-use actix_web::web::{Json, Path};
+use actix_web::http::header::{CACHE_CONTROL, CONTENT_SECURITY_POLICY, ContentType};
+use actix_web::web::{self, Json, Path};
 use actix_web::{HttpResponse, get};
 use utoipa_actix_web::service_config::ServiceConfig;
 
@@ -11,11 +11,13 @@ use crate::http::{CurrentUser, State};
 const PAGE_LAYOUT: &str = include_str!("../templates/layout.html");
 const INVITATION_CONTENT: &str = include_str!("../templates/invitation.html");
 const INVALID_LINK_CONTENT: &str = include_str!("../templates/invalid_link.html");
+const PAGE_FONT: &[u8] = include_bytes!("../../../assets/fonts/NotoSansEthiopic-Regular.ttf");
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
         .service(get_group_by_join_code)
-        .service(get_invitation_page);
+        .service(get_invitation_page)
+        .route("/fonts/ethiopic.ttf", web::get().to(get_page_font));
 }
 
 /// Get the private group that has this join code. Case, spaces and hyphens are ignored.
@@ -50,7 +52,15 @@ async fn get_invitation_page(code: Path<String>) -> HttpResponse {
         .content_type(ContentType::html())
         .insert_header((
             CONTENT_SECURITY_POLICY,
-            "default-src 'none'; style-src 'unsafe-inline'",
+            "default-src 'none'; style-src 'unsafe-inline'; font-src 'self'",
         ))
         .body(PAGE_LAYOUT.replace("{{content}}", &content))
+}
+
+/// The invitation page's fallback for a device without an Ethiopic font.
+async fn get_page_font() -> HttpResponse {
+    HttpResponse::Ok()
+        .content_type("font/ttf")
+        .insert_header((CACHE_CONTROL, "public, max-age=2592000"))
+        .body(PAGE_FONT)
 }

@@ -2,5 +2,5 @@
 <p>Join code · <span lang="am">የመቀላቀያ ኮድ</span></p>
 <code>{{code}}</code>
 <a href="zur://join/{{code}}">Open in Zur · <span lang="am">በዙር ይክፈቱ</span></a>
-<p>Or open Zur, go to Groups and choose Join by code. You'll see the terms before you join.</p>
-<p lang="am">ወይም ዙርን ከፍተው ወደ እቁቦች ይሂዱና በኮድ ይቀላቀሉ። ከመቀላቀልዎ በፊት ውሉን ያያሉ።</p>
+<p>Or open Zur, go to Groups, then Discover, and choose Join by code. You'll see the terms before you join.</p>
+<p lang="am">ወይም ዙርን ከፍተው በ«እቁቦች» ሥር «ያስሱ»ን ከዚያም «በኮድ ይቀላቀሉ»ን ይምረጡ። ከመቀላቀልዎ በፊት ውሉን ያያሉ።</p>

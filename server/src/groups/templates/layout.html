@@ -8,11 +8,17 @@
     <meta property="og:title" content="Join an equb on Zur · በዙር እቁብ ይቀላቀሉ" />
     <title>Zur · ዙር</title>
     <style>
+      @font-face {
+        font-family: Ethiopic;
+        src: local('Noto Sans Ethiopic'), local('Kefa'), url('../fonts/ethiopic.ttf');
+        unicode-range: U+1200-139F;
+        font-display: swap;
+      }
       :root { --page: #f5f5f0; --card: #fff; --border: #d3d1c7; --text: #1a1a18; --muted: #6b6a64; --tint: #eaf3de; --on-tint: #27500a; }
       @media (prefers-color-scheme: dark) {
         :root { --page: #111512; --card: #1b211d; --border: #343c36; --text: #f1f2ec; --muted: #a5aaa1; --tint: #1c3324; --on-tint: #a9ddb4; }
       }
-      body { margin: 0; background: var(--page); color: var(--text); font: 15px/22px 'Noto Sans Ethiopic', system-ui, sans-serif; text-align: center; }
+      body { margin: 0; background: var(--page); color: var(--text); font: 15px/22px Ethiopic, system-ui, sans-serif; text-align: center; }
       header { padding: 32px 16px 64px; background: linear-gradient(160deg, #0f3d24, #1a6b3c); color: #fff; font-size: 22px; font-weight: 700; }
       svg { display: block; margin: 0 auto 12px; }
       main { box-sizing: border-box; width: min(100% - 32px, 400px); margin: -40px auto 32px; padding: 24px 16px; border: 1px solid var(--border); border-radius: 16px; background: var(--card); }

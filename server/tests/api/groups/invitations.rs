@@ -141,3 +141,13 @@ async fn invitation_page_does_not_repeat_a_malformed_code() {
     assert_eq!(response.status, 404);
     assert!(!String::from_utf8(response.bytes).unwrap().contains("mark"));
 }
+
+#[tokio::test]
+async fn font_of_the_invitation_page_is_public() {
+    let app = TestApp::spawn().await;
+
+    let response = app.anonymous.get("/fonts/ethiopic.ttf").await;
+
+    assert_eq!(response.status, 200);
+    assert_eq!(response.headers["content-type"], "font/ttf");
+}
