@@ -86,7 +86,7 @@ it('shows the result from the socket without waiting for a request', async () =>
   await waitFor(() =>
     expect(applyEvent.mock.calls.map(([, { type }]) => type)).toContain('joined'),
   );
-  jest.spyOn(sdk, 'getRound').mockReturnValue(new Promise(() => {}));
+  jest.spyOn(sdk, 'getRound').mockReturnValue(new Promise<never>(() => {}));
 
   await server.setClock(setup.round.drawAt);
 
