@@ -1,5 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { createConfirmedPayment, createMemberWithDues, LARGEST_GROUPS } from '../support/dues';
+import { createMember } from '../support/members';
+import { createWonPayout } from '../support/payouts';
+import {
+  createMemberWithOverpayment,
+  createMemberWithPayment,
+  transferPayouts,
+} from '../support/records';
 import { expect, test } from '../support/screenshots';
 
 const SELAM = { phone: '+251911000001' };
@@ -63,4 +71,59 @@ test('statement', async ({ page, context, openApp, capture }) => {
   await capture('statement-offline');
   await pressButton(page, 'Back');
   await capture('ledger-offline');
+});
+
+test.describe('receipts', () => {
+  test.use({ hasDemoData: false });
+
+  test('payment receipt', async ({ page, context, server, openApp, capture }) => {
+    await openApp({ member: await createMemberWithPayment(server) });
+    await openLedger(page);
+    await page.route('**/receipts/*', () => {});
+    await pressButton(page, /Payment to 2 groups/);
+    await capture('receipt-loading');
+    await context.setOffline(true);
+    await capture('receipt-not-cached');
+
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await context.setOffline(false);
+    await page.reload();
+    await openLedger(page);
+    await pressButton(page, /Payment to 2 groups/);
+    await capture('receipt-payment');
+    await context.setOffline(true);
+    await capture('receipt-offline');
+  });
+
+  test('payout receipt', async ({ page, server, openApp, capture }) => {
+    const member = await createMember(server);
+    await createWonPayout(server, member, { paidAmount: 70_000, roundNumber: 2 });
+    await transferPayouts(server, member);
+    await openApp({ member });
+    await openLedger(page);
+    await capture('ledger-with-deduction');
+    await pressButton(page, /Dues paid from/);
+    await capture('receipt-payout');
+  });
+
+  test('refund receipt', async ({ page, server, openApp, capture }) => {
+    const member = await createMemberWithOverpayment(server);
+    await transferPayouts(server, member);
+    await openApp({ member });
+    await openLedger(page);
+    await capture('ledger-with-refund');
+    await pressButton(page, /^.?Refund/);
+    await capture('receipt-refund');
+  });
+
+  test('largest values', async ({ page, server, openApp, capture }) => {
+    const member = await createMemberWithDues(server, LARGEST_GROUPS);
+    await createConfirmedPayment(server, member, { amount: 9_900_000_000 });
+    await createConfirmedPayment(server, member, { amount: 50_000_000_050 });
+    await openApp({ member });
+    await openLedger(page);
+    await capture('ledger-largest');
+    await pressButton(page, /Payment to 2 groups/);
+    await capture('receipt-largest');
+  });
 });
