@@ -26,7 +26,7 @@ async function pressButton(page: Page, name: string | RegExp): Promise<void> {
 test('ledger', async ({ page, openApp, capture }) => {
   await openApp({ member: SELAM });
   await openLedger(page);
-  await expect(page.getByText(/ZUR-/).first()).toBeVisible();
+  await expect(page.getByText(/ZUR/).first()).toBeVisible();
   await capture('ledger');
 
   await pressButton(page, 'All groups');

@@ -49,7 +49,9 @@ function Line({ label, detail, amount }: LineProps): ReactElement {
         <Text variant="caption" color="muted" numberOfLines={1} style={styles.label}>
           {label}
         </Text>
-        {detail ? <Text variant="caption" color="muted">{` · ${detail}`}</Text> : null}
+        {detail ? (
+          <Text variant="caption" color="muted" style={styles.detail}>{` · ${detail}`}</Text>
+        ) : null}
       </Row>
       {amount ? <Amount santim={amount} isUnitHidden variant="caption" color="muted" /> : null}
     </Row>
@@ -59,4 +61,5 @@ function Line({ label, detail, amount }: LineProps): ReactElement {
 const styles = StyleSheet.create({
   lines: { marginTop: -spacing.sm, marginBottom: spacing.md, marginLeft: TILE_SIZE + spacing.md },
   label: { flexShrink: 1 },
+  detail: { flexShrink: 0 },
 });

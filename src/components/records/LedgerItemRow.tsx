@@ -14,6 +14,9 @@ import { joinDetails } from '@/utils/text';
 
 import { LedgerItemLines } from './LedgerItemLines';
 
+/** A hyphen and a word joiner. The font has no glyph for U+2011. */
+const UNBREAKABLE_HYPHEN = '-\u2060';
+
 const TILES: Record<LedgerItem['kind'] | 'failed' | 'expired', { icon: IconName; tone: Tone }> = {
   payment: { icon: 'arrow-up', tone: 'neutral' },
   deduction: { icon: 'remove', tone: 'gold' },
@@ -62,7 +65,9 @@ export const LedgerItemRow = memo(function LedgerItemRow({
         subtitle={joinDetails(
           kind !== 'payout' && formatTime(item.occurredAt),
           !isItemized && roundNumber !== null && t('common.roundNumber', { number: roundNumber }),
-          isUnsuccessful ? t('ledger.duesUnchanged') : item.receiptNumber,
+          isUnsuccessful
+            ? t('ledger.duesUnchanged')
+            : item.receiptNumber?.replace('-', UNBREAKABLE_HYPHEN),
         )}
         trailing={
           <>
