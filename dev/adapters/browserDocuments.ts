@@ -1,3 +1,6 @@
+import { NotoSansEthiopic_400Regular } from '@expo-google-fonts/noto-sans-ethiopic/400Regular';
+import { Asset } from 'expo-asset';
+
 import type { FilesAdapter, LocalFile, PrintAdapter, ShareAdapter } from '@/platform/adapters';
 
 import { previewControls } from './previewControls';
@@ -24,10 +27,25 @@ export const files: FilesAdapter = {
   },
 };
 
+/** A phone has an Ethiopic font, and the computer that opens the preview's documents may not. */
+async function buildFontStyle(): Promise<string> {
+  const response = await fetch(Asset.fromModule(NotoSansEthiopic_400Regular).uri);
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const base64 = btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  return `<style>@font-face { font-family: 'Noto Sans Ethiopic'; src: url(data:font/ttf;base64,${base64}); }</style>`;
+}
+
+// Fetched at launch, since documents are created while the preview is offline.
+const fontStyle = buildFontStyle();
+
 export const print: PrintAdapter = {
   // A page cannot render a PDF, so the preview yields the HTML itself.
-  createPdf: ({ name, html }) =>
-    files.writeFile({ name: `${name}.html`, mimeType: 'text/html;charset=utf-8', content: html }),
+  createPdf: async ({ name, html }) =>
+    files.writeFile({
+      name: `${name}.html`,
+      mimeType: 'text/html;charset=utf-8',
+      content: html + (await fontStyle),
+    }),
   async printFile({ uri }) {
     window.open(uri);
   },

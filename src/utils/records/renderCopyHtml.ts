@@ -17,10 +17,10 @@ export interface OfflineCopy {
 
 const { colors, foreground } = lightTheme;
 
-// Android and iOS both include an Ethiopic font, which `sans-serif` falls back to.
+// The copy uses the phone's fonts: Android and iOS both include an Ethiopic one.
 const STYLE_SHEET = `
 @page { margin: 40pt; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; } }
-body { margin: 0; font: 10pt/1.5 sans-serif; color: ${foreground.default}; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
+body { margin: 0; font: 10pt/1.5 'Noto Sans Ethiopic', sans-serif; color: ${foreground.default}; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
 header { padding: 20pt; border-radius: 10pt; border-bottom: 4pt solid ${brandColors.gold}; background: ${brandColors.green}; color: ${brandColors.white}; }
 h1 { display: flex; justify-content: space-between; margin: 0; font-size: 16pt; }
 header p { margin: 0 0 14pt; text-align: right; }
@@ -33,6 +33,7 @@ table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
 th, td { padding: 5pt 8pt; border-bottom: 0.5pt solid ${colors.border}; text-align: left; vertical-align: top; overflow-wrap: break-word; }
 th:last-child, td:last-child { text-align: right; white-space: nowrap; }
+td:nth-last-child(n + 4) { white-space: nowrap; }
 .total { background: ${brandColors.mint}; font-weight: bold; }`;
 
 function escapeHtml(text: string): string {
