@@ -69,6 +69,19 @@ describe('the list', () => {
     expect(await screen.findByText('-500')).toBeOnTheScreen();
   });
 
+  it('shows a transferred payout on returning to the tab', async () => {
+    const member = await createMember(server);
+    await createWonPayout(server, member);
+    await openLedger(member);
+    await screen.findByText('Pending');
+    await openTab('Home');
+    await transferPayouts(server, member);
+
+    await openTab('Ledger');
+
+    expect(await screen.findByText('+1,000')).toBeOnTheScreen();
+  });
+
   it('loads older items at the end of the list', async () => {
     const member = await createMemberWithDues(server, [
       { daysUntilDue: 0, shareAmount: 100, organizerShareCount: 15 },

@@ -42,11 +42,16 @@ test('ledger', async ({ page, openApp, capture }) => {
   await capture('ledger-without-matches');
 });
 
-test('ledger states', async ({ page, openApp, capture }) => {
+test('ledger states', async ({ page, context, openApp, capture }) => {
   await page.route('**/ledger?*', () => {});
   await openApp({ member: MEMBER_WITHOUT_GROUPS });
   await openLedger(page);
   await capture('ledger-loading');
+  await context.setOffline(true);
+  await capture('ledger-not-cached');
+  await pressButton(page, 'Statement');
+  await capture('statement-not-cached');
+  await context.setOffline(false);
 
   await page.route('**/ledger?*', (route) =>
     route.fulfill({ status: 500, json: { code: 'internal_error' } }),

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LedgerItem } from '@/api/generated/types.gen';
@@ -40,6 +40,13 @@ export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>): R
   });
   const pages = ledgerQuery.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+
+  // Not on every focus: returning from a receipt would refetch each page scrolled through.
+  const { refetch } = ledgerQuery;
+  useEffect(
+    () => navigation.addListener('tabPress', () => void refetch({ cancelRefetch: false })),
+    [navigation, refetch],
+  );
 
   function setGroupId(nextGroupId: string | undefined): void {
     navigation.setParams({ groupId: nextGroupId });
@@ -103,7 +110,7 @@ export function LedgerScreen({ navigation, route }: TabScreenProps<'Ledger'>): R
         }
         ListEmptyComponent={renderEmptyList()}
         pagination={ledgerQuery}
-        onRefresh={ledgerQuery.refetch}
+        onRefresh={refetch}
       />
     </Screen>
   );
