@@ -21,8 +21,8 @@ async function readStoredCache({ id }: Member): Promise<string> {
   return (await device.storage.getItem(QUERY_CACHE_KEY_PREFIX + id)) ?? '';
 }
 
-function waitUntilStored(...queryKeyTexts: string[]): Promise<void> {
-  return waitFor(async () => {
+async function waitUntilStored(...queryKeyTexts: string[]): Promise<void> {
+  await waitFor(async () => {
     const cache = await readStoredCache(member);
     queryKeyTexts.forEach((text) => expect(cache).toContain(`"queryKey":[${text}`));
   });

@@ -142,3 +142,32 @@ async fn statements_are_limited_to_50_in_24_hours() {
     app.clock.advance_time(TimeDelta::days(1));
     post().await.expect_success();
 }
+
+#[tokio::test]
+async fn statement_of_more_than_10000_rows_is_refused() {
+    let app = TestApp::spawn().await;
+    let member = app.create_member("Selam Tesfaye").await;
+    // Through the API, 10,001 payments would take minutes. Each is one row: an overpayment.
+    let insertion = sqlx::query(
+        "WITH RECURSIVE numbers (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM numbers LIMIT 10001)
+         INSERT INTO payments (id, user_id, idempotency_key, request_hash, amount, due_ids, status,
+                               captured_amount, refund_amount, created_at, confirmed_at)
+         SELECT randomblob(16), ?1, n, '', 100, '[]', 'confirmed', 100, 100, ?2, ?2 FROM numbers",
+    );
+    let (user_id, now) = (member.id, app.state.now());
+    let write = app
+        .state
+        .database
+        .run_write_transaction(async move |connection| {
+            Ok(insertion
+                .bind(user_id)
+                .bind(now)
+                .execute(connection)
+                .await?)
+        });
+    write.await.unwrap();
+
+    let response = post_statement(&member, START_DATE, START_DATE).await;
+
+    response.expect_problem(422, "statement_too_large");
+}
