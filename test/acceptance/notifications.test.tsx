@@ -37,7 +37,7 @@ async function getUnreadCount({ client }: Member): Promise<number> {
   return (await countUnreadNotifications({ client })).data.unreadCount;
 }
 
-async function createMemberWithDues(): Promise<Member> {
+async function createMemberOfStartedGroup(): Promise<Member> {
   const member = await createMember(server);
   await createStartedGroup(server, { organizer: member });
   return member;
@@ -90,7 +90,7 @@ describe('push', () => {
   });
 
   it('replaces local reminders', async () => {
-    const device = await registerPhone(await createMemberWithDues());
+    const device = await registerPhone(await createMemberOfStartedGroup());
 
     expect(device.notifications.scheduled).toEqual([]);
   });
@@ -98,7 +98,7 @@ describe('push', () => {
 
 describe('local reminders', () => {
   async function launchWithReminders(language?: 'am'): Promise<[FakeDevice, Member]> {
-    const member = await createMemberWithDues();
+    const member = await createMemberOfStartedGroup();
     const device = await renderApp(server, { member, device: createPermittedDevice(), language });
     await waitFor(() => expect(device.notifications.scheduled).toHaveLength(4));
     return [device, member];
@@ -149,7 +149,7 @@ describe('permission', () => {
   });
 
   it('is offered on Home to a member of a group, and then schedules reminders', async () => {
-    const device = await renderApp(server, { member: await createMemberWithDues() });
+    const device = await renderApp(server, { member: await createMemberOfStartedGroup() });
 
     await pressButton('Turn on notifications');
 

@@ -69,6 +69,14 @@ describe('payout account', () => {
     });
   });
 
+  it('asks before it discards typed details', async () => {
+    await submitBankAccount('12');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
   it('refuses an invalid number before it sends a code', async () => {
     await submitBankAccount('12');
 

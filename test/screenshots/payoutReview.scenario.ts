@@ -50,9 +50,10 @@ test('a transfer with a shortfall', async ({ page, server, openApp, capture }) =
   await capture('queue-claimed');
 
   await clickButton(page, /Woldemariam/);
+  await page.getByLabel('Transfer reference').fill('FT27'.repeat(20));
   await clickButton(page, /^Confirm/);
-  await page.getByRole('alert').waitFor();
-  await capture('transfer-refused');
+  await page.getByText('Use at most 64 characters.').waitFor();
+  await capture('transfer-refused', { isScrolledToEnd: true });
 
   await page.getByLabel('Transfer reference').fill('FT27010XK4P2');
   await clickButton(page, /^Confirm/);

@@ -5,13 +5,13 @@ import { Banner } from '@/components/ui';
 import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 import { useAdapters } from '@/platform/AdaptersContext';
 
-export function NotificationPermissionBanner(): ReactElement | null {
+/** Explains a permission that is not granted, and offers the way to grant it. */
+export function NotificationPermissionBanner(): ReactElement {
   const { t } = useTranslation();
   const { notifications } = useAdapters();
   const { permission, requestPermission } = useNotificationPermission();
-  if (!permission || permission.isGranted) return null;
 
-  const action = permission.canAskAgain
+  const action = permission?.canAskAgain
     ? { label: t('notifications.permission.enable'), onPress: () => void requestPermission() }
     : {
         label: t('notifications.permission.openSettings'),

@@ -26,7 +26,7 @@ export function PayoutAccountFields({ form }: PayoutAccountFieldsProps): ReactEl
   function changeKind(nextKind: PayoutAccountKind): void {
     form.setValue('kind', nextKind);
     // A suggestion belongs to its kind. Typed text stays.
-    if (providerNames.some((name) => name === providerName)) form.setValue('providerName', '');
+    if (providerNames.some((name) => name === providerName)) form.resetField('providerName');
     form.clearErrors();
   }
 

@@ -67,14 +67,10 @@ export function PayoutReviewActions({
         );
       }
       case 'transfer':
-        return (
-          <>
-            {renderSubmitButton(t('reviewQueue.confirm', { amount }), {
-              type: 'confirm',
-              transferReference,
-            })}
-            {renderStepButton(t('reviewQueue.fail'), 'fail')}
-          </>
+        return renderSubmitButton(
+          t('reviewQueue.confirm', { amount }),
+          { type: 'confirm', transferReference },
+          transferReference.trim() !== '',
         );
       case 'hold':
       case 'fail':

@@ -30,6 +30,7 @@ export function PayoutReviewContent({ payout, form }: PayoutReviewContentProps):
         <TextField
           label={t(`reviewQueue.reasons.${step}.label`)}
           hint={t('reviewQueue.reasons.hint')}
+          error={form.fieldError}
           multiline
           autoFocus
           value={form.values.reason}

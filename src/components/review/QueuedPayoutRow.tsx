@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { QueuedPayout } from '@/api/generated/types.gen';
 import { PayoutStageBadge } from '@/components/payouts/PayoutStageBadge';
-import { Amount, Badge, ListRow, Text, Tile } from '@/components/ui';
+import { Amount, Badge, ListRow, Row, Text, Tile } from '@/components/ui';
 import { useUserId } from '@/hooks/auth/useUserId';
 import { formatRecentTime } from '@/utils/dates';
 import { formatPayoutSource, getPayoutStage } from '@/utils/payouts';
@@ -21,17 +21,15 @@ export function QueuedPayoutRow({ payout, onPress }: QueuedPayoutRowProps): Reac
       leading={<Tile icon={isPot ? 'trophy' : 'arrow-undo'} tone={isPot ? 'gold' : 'info'} />}
       title={payout.displayName}
       subtitle={formatPayoutSource(t, payout)}
-      trailing={
-        <>
-          <Amount santim={payout.amount} isUnitHidden />
-          <QueueBadge payout={payout} />
-        </>
-      }
+      trailing={<Amount santim={payout.amount} isUnitHidden />}
       onPress={onPress}
     >
-      <Text variant="caption" color="muted">
-        {formatRecentTime(t, payout.createdAt)}
-      </Text>
+      <Row gap="sm" isWrapping>
+        <Text variant="caption" color="muted">
+          {formatRecentTime(t, payout.createdAt)}
+        </Text>
+        <QueueBadge payout={payout} />
+      </Row>
     </ListRow>
   );
 }

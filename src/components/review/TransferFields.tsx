@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PayoutAccount, PayoutReview } from '@/api/generated/types.gen';
 import {
   Banner,
+  Button,
   Card,
   CopyButton,
   IconButton,
@@ -47,6 +48,7 @@ export function TransferFields({ payout, form }: TransferFieldsProps): ReactElem
       <TextField
         label={t('payouts.transferReference')}
         hint={t('reviewQueue.confirmHint')}
+        error={form.fieldError}
         autoCapitalize="characters"
         autoCorrect={false}
         value={form.values.transferReference}
@@ -58,6 +60,13 @@ export function TransferFields({ payout, form }: TransferFieldsProps): ReactElem
             onPress={() => void pasteReference()}
           />
         }
+      />
+      <Button
+        label={t('reviewQueue.fail')}
+        variant="text"
+        isCompact
+        isDisabled={form.isSubmitting}
+        onPress={() => form.changeValues({ reasonStep: 'fail' })}
       />
     </>
   );

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
+import { isApiError } from '@/api/ApiError';
 import type { PayoutReview } from '@/api/generated/types.gen';
 import { useUserId } from '@/hooks/auth/useUserId';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 import { type PayoutAction, usePayoutAction } from './usePayoutReview';
 
@@ -32,6 +34,9 @@ export interface PayoutReviewForm {
   getStep(payout: PayoutReview): ReviewStep;
   submit(action: PayoutAction): void;
   isSubmitting: boolean;
+  /** A refusal of the typed reference or reason, to show beside its field. */
+  fieldError: string | undefined;
+  /** Any other failure of the last attempt. */
   error: Error | null;
 }
 
@@ -44,8 +49,12 @@ const INITIAL_VALUES: ReviewValues = {
 
 export function usePayoutReviewForm(payoutId: string): PayoutReviewForm {
   const userId = useUserId();
+  const getErrorMessage = useErrorMessage();
   const mutation = usePayoutAction(payoutId);
   const [values, setValues] = useState(INITIAL_VALUES);
+  const { error } = mutation;
+  const isFieldError =
+    isApiError(error) && (error.status === 422 || error.code === 'transfer_reference_reused');
 
   function changeValues(changes: Partial<ReviewValues>): void {
     setValues((current) => ({ ...current, ...changes }));
@@ -70,6 +79,7 @@ export function usePayoutReviewForm(payoutId: string): PayoutReviewForm {
     getStep,
     submit: (action) => mutation.mutate(action, { onSuccess: () => setValues(INITIAL_VALUES) }),
     isSubmitting: mutation.isPending,
-    error: mutation.error,
+    fieldError: isFieldError ? getErrorMessage(error) : undefined,
+    error: isFieldError ? null : error,
   };
 }

@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import { openNotificationTarget } from '@/hooks/notifications/openNotificationTarget';
 import { useMarkRead, useNotifications, useUnreadCount } from '@/hooks/notifications/useInbox';
+import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { RootScreenProps } from '@/types/navigation';
 
@@ -29,6 +30,7 @@ export function NotificationsScreen({
   const notificationsQuery = useNotifications();
   const { data: unreadCount = 0, refetch: refetchUnreadCount } = useUnreadCount();
   const { mutate: markRead } = useMarkRead();
+  const { permission } = useNotificationPermission();
 
   function markAllRead(): void {
     markRead({}, { onError: (error) => showToast(getErrorMessage(error), 'error') });
@@ -84,7 +86,9 @@ export function NotificationsScreen({
             )}
             pagination={notificationsQuery}
             onRefresh={() => Promise.all([notificationsQuery.refetch(), refetchUnreadCount()])}
-            ListHeaderComponent={<NotificationPermissionBanner />}
+            ListHeaderComponent={
+              permission?.isGranted === false ? <NotificationPermissionBanner /> : null
+            }
             ListEmptyComponent={emptyState}
           />
         )}

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardSheet } from '@/components/groupForm/DiscardSheet';
 import { AccountBlockBanner } from '@/components/payouts/AccountBlockBanner';
 import { AccountCodeSheet } from '@/components/payouts/AccountCodeSheet';
 import { PayoutAccountFields } from '@/components/payouts/PayoutAccountFields';
@@ -22,6 +23,7 @@ import {
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useRequestCode } from '@/hooks/auth/useRequestCode';
 import { usePayoutAccount } from '@/hooks/payouts/usePayoutAccount';
+import { useExitConfirmation } from '@/hooks/useExitConfirmation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { RootScreenProps } from '@/types/navigation';
 import { createPayoutAccountSchema, type PayoutAccountValues } from '@/utils/payoutAccountSchema';
@@ -45,6 +47,7 @@ export function PayoutAccountScreen({
       holderName: user?.displayName ?? '',
     },
   });
+  const exit = useExitConfirmation(form.formState.isDirty);
 
   function requestCode(phone: string): void {
     void form.handleSubmit((values) =>
@@ -106,6 +109,7 @@ export function PayoutAccountScreen({
           onClose={() => setNewAccount(null)}
         />
       )}
+      <DiscardSheet exit={exit} />
     </Screen>
   );
 }
