@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { failTransfer, holdPayout, releasePayout } from '@/api/generated/sdk.gen';
 import type { Payout } from '@/api/generated/types.gen';
 
+import { createConfirmedPayment, createMemberWithDues, createPendingPayment } from '../support/dues';
 import { createMember, createReviewer } from '../support/members';
 import {
   claimPayoutAs,
@@ -105,4 +106,16 @@ test('a change of payout account', async ({ page, server, openApp, capture }) =>
   await page.getByLabel('6-digit code').fill(await server.getLastCode(winner.phone));
   await page.getByText('Payout account changed').waitFor();
   await capture('account-changed');
+});
+
+test('a refund', async ({ page, server, openApp, capture }) => {
+  const member = await createMemberWithDues(server);
+  const scope = { isDueNow: true };
+  const duplicate = await createPendingPayment(member, scope);
+  await createConfirmedPayment(server, member, scope);
+  await server.confirmPayment(duplicate.providerRef);
+  await openApp({ member });
+  await page.getByRole('button', { name: /Refund of/ }).click();
+  await page.getByText('You paid more than you owed').waitFor();
+  await capture('refund');
 });

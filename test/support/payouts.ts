@@ -1,13 +1,13 @@
 import {
   claimPayout,
   confirmPayout,
-  createPayment,
   listPayouts,
   listRounds,
 } from '@/api/generated/sdk.gen';
 import type { NewGroup, Payout } from '@/api/generated/types.gen';
 
 import type { DevServer } from './DevServer';
+import { createConfirmedPayment } from './dues';
 import { createStartedGroup } from './groups';
 import type { Member } from './members';
 
@@ -38,12 +38,7 @@ export async function createWonPayout(
     shareAmount,
   });
   if (paidAmount > 0) {
-    const { data: payment } = await createPayment({
-      client,
-      headers: { 'Idempotency-Key': group.id },
-      body: { amount: paidAmount, groupIds: [group.id] },
-    });
-    await server.confirmPayment(payment.providerRef!);
+    await createConfirmedPayment(server, winner, { amount: paidAmount, groupIds: [group.id] });
   }
   const { data: rounds } = await listRounds({ client, path: { id: group.id } });
   const round = rounds.items[roundNumber - 1]!;

@@ -222,3 +222,21 @@ async fn local_schedule_has_at_most_60_reminders() {
 
     assert_eq!(list_scheduled_reminders(&member).await.len(), 60);
 }
+
+#[tokio::test]
+async fn one_run_reminds_more_members_than_fit_in_a_batch() {
+    let app = TestApp::spawn().await;
+    let mut members = Vec::new();
+    for _ in 0..101 {
+        let member = app.create_member("Selam").await;
+        app.create_started_group(&[(&member, 2)], json!({})).await;
+        members.push(member);
+    }
+
+    app.run_jobs().await;
+
+    for member in &members {
+        let expected = ["Mon 09:00 duesUpcoming 1000 in 1"];
+        assert_eq!(list_sent_reminders(member).await, expected);
+    }
+}
