@@ -3,7 +3,11 @@ import type { Page } from '@playwright/test';
 import { failTransfer, holdPayout, releasePayout } from '@/api/generated/sdk.gen';
 import type { Payout } from '@/api/generated/types.gen';
 
-import { createConfirmedPayment, createMemberWithDues, createPendingPayment } from '../support/dues';
+import {
+  createConfirmedPayment,
+  createMemberWithDues,
+  createPendingPayment,
+} from '../support/dues';
 import { createMember, createReviewer } from '../support/members';
 import {
   claimPayoutAs,

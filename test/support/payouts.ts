@@ -1,9 +1,4 @@
-import {
-  claimPayout,
-  confirmPayout,
-  listPayouts,
-  listRounds,
-} from '@/api/generated/sdk.gen';
+import { claimPayout, confirmPayout, listPayouts, listRounds } from '@/api/generated/sdk.gen';
 import type { NewGroup, Payout } from '@/api/generated/types.gen';
 
 import type { DevServer } from './DevServer';

@@ -213,6 +213,6 @@ fn format_date(date: NaiveDate, language: Language) -> String {
     ];
     match language {
         Language::En => date.format("%-d %B").to_string(),
-        Language::Am => format!("{} {}", AMHARIC_MONTHS[date.month0() as usize], date.day()),
+        Language::Am => format!("{} {}", date.day(), AMHARIC_MONTHS[date.month0() as usize]),
     }
 }
