@@ -5,50 +5,58 @@ import { rejectGroup, updateGroup, updateProfile } from '@/api/generated/sdk.gen
 import { createOpenGroup } from '../support/groups';
 import { createMember, createReviewer } from '../support/members';
 import { joinAs } from '../support/memberships';
+import { clickButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshots';
 
 const LONG_NAME = 'Addis Ababa Merkato Wholesale Spice and Coffee Traders Union';
 
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
+async function chooseGroupAction(page: Page, name: string): Promise<void> {
+  await clickButton(page, 'More actions');
+  await clickButton(page, name);
 }
 
-async function chooseGroupAction(page: Page, name: string): Promise<void> {
-  await pressButton(page, 'More actions');
-  await pressButton(page, name);
+/** Leaves the requests to `url` unanswered until the returned function fails them. */
+async function holdRequests(page: Page, url: string): Promise<() => void> {
+  let failRequests = (): void => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await page.route(url, async (route) => {
+    await failure;
+    await route.fulfill({ status: 500, json: { code: 'internal_error' } });
+  });
+  return failRequests;
 }
 
 test('wizard', async ({ page, context, server, openApp, capture }) => {
   await openApp({ member: await createMember(server) });
   await page.getByRole('tab', { name: 'Groups', exact: true }).click();
-  await pressButton(page, 'Create a group');
+  await clickButton(page, 'Create a group');
   await capture('wizard-about');
 
   await page.getByLabel('Group name').fill('Bole Neighbours');
   await page.getByLabel('Description').fill('Families on our street, saving for the school year.');
-  await pressButton(page, 'Next');
+  await clickButton(page, 'Next');
   await page.getByLabel('Amount per share').fill('1.500');
-  await pressButton(page, 'Next');
+  await clickButton(page, 'Next');
   await capture('wizard-shares-invalid');
 
   await page.getByLabel('Amount per share').fill('500');
   await page.getByLabel('Total shares').fill('10');
   await capture('wizard-shares');
 
-  await pressButton(page, 'Next');
+  await clickButton(page, 'Next');
   await expect(page.getByText('Last round')).toBeVisible();
   await capture('wizard-dates');
 
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await capture('wizard-discard');
-  await pressButton(page, 'Keep editing');
+  await clickButton(page, 'Keep editing');
 
-  await pressButton(page, 'Next');
+  await clickButton(page, 'Next');
   await capture('wizard-summary');
   await context.setOffline(true);
   await capture('wizard-summary-offline', { isScrolledToEnd: true });
   await context.setOffline(false);
-  await pressButton(page, 'Create the group');
+  await clickButton(page, 'Create the group');
   await expect(page.getByText('Join code')).toBeVisible();
   await capture('invite');
 });
@@ -64,9 +72,9 @@ test('rejected group at the limits', async ({ page, server, openApp, capture }) 
     body: { reason },
   });
   await openApp({ member: organizer, path: `/groups/${id}` });
-  await pressButton(page, 'Submit for review');
+  await clickButton(page, 'Submit for review');
   await capture('submit');
-  await pressButton(page, 'Not now');
+  await clickButton(page, 'Not now');
 
   await chooseGroupAction(page, 'Edit the group');
   await page.getByRole('tab', { name: /Shares/ }).click();
@@ -84,9 +92,9 @@ test('invitation', async ({ page, context, server, openApp, capture }) => {
   await openApp({ member: organizer, path: `/groups/${group.id}` });
   await chooseGroupAction(page, 'Invite members');
   await capture('invite-requests');
-  await pressButton(page, 'Get a new code');
+  await clickButton(page, 'Get a new code');
   await capture('invite-regenerate');
-  await pressButton(page, 'Not now');
+  await clickButton(page, 'Not now');
   await context.setOffline(true);
   await capture('invite-offline', { isScrolledToEnd: true });
   await context.setOffline(false);
@@ -110,33 +118,28 @@ test('requests', async ({ page, context, server, openApp, capture }) => {
   await joinAs(await createMember(server, 'Woldemariam Gebreegziabher Hailemeskel'), group, 3);
   await updateGroup({ client: organizer.client, path: { id: group.id }, body: { totalShares: 5 } });
   await openApp({ member: organizer, path: `/groups/${group.id}` });
-  await pressButton(page, 'Answer 2 requests');
+  await clickButton(page, 'Answer 2 requests');
   await expect(page.getByText('Dawit Alemu')).toBeVisible();
   await capture('members-requests');
   await context.setOffline(true);
   await capture('members-offline', { isScrolledToEnd: true });
   await context.setOffline(false);
-  await pressButton(page, 'Remove Abel Kebede');
+  await clickButton(page, 'Remove Abel Kebede');
   await capture('members-remove');
 });
 
 test('members loading, failing and empty', async ({ page, server, openApp, capture }) => {
   const organizer = await createMember(server);
   const group = await createOpenGroup(server, { organizer });
-  let releaseResponse = (): void => {};
-  const release = new Promise<void>((resolve) => (releaseResponse = resolve));
-  await page.route('**/memberships?*', async (route) => {
-    await release;
-    await route.fulfill({ status: 500, json: { code: 'internal_error' } });
-  });
+  const failRequests = await holdRequests(page, '**/memberships?*');
   await openApp({ member: organizer, path: `/groups/${group.id}` });
   await chooseGroupAction(page, 'Manage members');
   await capture('members-loading');
-  releaseResponse();
+  failRequests();
   await expect(page.getByText("This couldn't be loaded")).toBeVisible();
   await capture('members-error');
   await page.unrouteAll();
-  await pressButton(page, 'Retry');
+  await clickButton(page, 'Retry');
   await expect(page.getByText('Nobody has joined yet')).toBeVisible();
   await capture('members-empty');
 });
@@ -148,11 +151,11 @@ test('start and cancel', async ({ page, server, openApp, capture }) => {
   await openApp({ member: organizer, path: `/groups/${group.id}` });
   await chooseGroupAction(page, 'Cancel the group');
   await capture('cancel');
-  await pressButton(page, 'Keep the group');
-  await pressButton(page, 'Check members and start');
+  await clickButton(page, 'Keep the group');
+  await clickButton(page, 'Check members and start');
   await expect(page.getByText('Ready to start')).toBeVisible();
   await capture('members-ready');
-  await pressButton(page, 'Start the group');
+  await clickButton(page, 'Start the group');
   await capture('start');
 
   await server.advanceClock({ days: 3 });
@@ -175,27 +178,35 @@ test('review', async ({ page, server, openApp, capture }) => {
   });
   await createOpenGroup(server, { organizer: reviewer, visibility, name: 'የመምህራን እቁብ' });
   await openApp({ member: reviewer });
-  await pressButton(page, /Review queue/);
-  await page
-    .getByRole('tab', { name: /^Groups/ })
-    .last()
-    .click();
+  await clickButton(page, /Review queue/);
   await expect(page.getByText('Piassa Shop Owners')).toBeVisible();
   await capture('review-list');
-  await pressButton(page, /Piassa Shop Owners/);
+  await clickButton(page, /Piassa Shop Owners/);
   await capture('review-sheet');
-  await pressButton(page, 'Reject');
-  await pressButton(page, 'Reject and send the reason');
+  await clickButton(page, 'Reject');
+  await clickButton(page, 'Reject and send the reason');
   await capture('review-reject');
 });
 
-test('empty review queue', async ({ page, server, openApp, capture }) => {
+test('review loading, failing, empty and offline', async ({
+  page,
+  context,
+  server,
+  openApp,
+  capture,
+}) => {
+  const failRequests = await holdRequests(page, '**/review/groups*');
   await openApp({ member: await createReviewer(server) });
-  await pressButton(page, /Review queue/);
-  await page
-    .getByRole('tab', { name: /^Groups/ })
-    .last()
-    .click();
+  await clickButton(page, /Review queue/);
+  await page.getByRole('tab', { name: 'Groups' }).last().click();
+  await capture('review-loading');
+  failRequests();
+  await expect(page.getByText("This couldn't be loaded")).toBeVisible();
+  await capture('review-error');
+  await page.unrouteAll();
+  await clickButton(page, 'Retry');
   await expect(page.getByText('No groups to review')).toBeVisible();
   await capture('review-empty');
+  await context.setOffline(true);
+  await capture('review-offline');
 });

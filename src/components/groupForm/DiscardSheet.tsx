@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet } from '@/components/ui';
-import type { WizardExit } from '@/hooks/groupManage/useWizardExit';
+import type { ExitConfirmation } from '@/hooks/useExitConfirmation';
 
 interface DiscardSheetProps {
-  exit: WizardExit;
+  exit: ExitConfirmation;
   /** Present when the values can be saved as a draft. */
   onSaveDraft?: () => void;
 }

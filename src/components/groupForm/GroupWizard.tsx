@@ -5,8 +5,8 @@ import type { ScrollView } from 'react-native';
 import type { Group, GroupDetail } from '@/api/generated/types.gen';
 import { Banner, Header, Screen, ScrollBody, Stack } from '@/components/ui';
 import { useGroupForm } from '@/hooks/groupManage/useGroupForm';
-import { useWizardExit } from '@/hooks/groupManage/useWizardExit';
-import { STEP_FIELDS } from '@/utils/groupForm';
+import { useExitConfirmation } from '@/hooks/useExitConfirmation';
+import { getAdjacentStep, STEP_FIELDS } from '@/utils/groupForm';
 
 import { AboutStep } from './AboutStep';
 import { DatesStep } from './DatesStep';
@@ -27,8 +27,12 @@ export function GroupWizard({ group, onExit, onSaved }: GroupWizardProps): React
   const { t } = useTranslation();
   const scrollView = useRef<ScrollView>(null);
   const form = useGroupForm(group);
-  const exit = useWizardExit(form);
   const { step, terms, savedGroup } = form;
+  const previousStep = savedGroup ? undefined : getAdjacentStep(step, -1);
+  const exit = useExitConfirmation(
+    form.isDirty && !savedGroup,
+    previousStep && (() => void form.goToStep(previousStep)),
+  );
   const hasFieldError = STEP_FIELDS[step].some((field) => form.getFieldError(field));
   const canSaveDraft = terms !== undefined && group?.status !== 'open';
 
