@@ -68,7 +68,7 @@ it('restores the data of a query whose refetch failed, without the error', async
 });
 
 it('does not persist a payment preview', async () => {
-  const queryKey = queryKeys.payments.preview({ amount: 500 });
+  const queryKey = queryKeys.paymentPreview({ amount: 500 });
   queryClient.setQueryData(queryKey, { previewHash: 'hash' });
 
   expect((await restoreQueryClient()).getQueryData(queryKey)).toBeUndefined();

@@ -10,8 +10,9 @@ export const queryKeys = {
   payoutAccount: ['payoutAccount'],
   dashboard: ['dashboard'],
   dues: ['dues'],
-  dueRounds: (groupId: string | undefined) => ['dues', 'rounds', { groupId }],
+  dueRounds: (groupIds: readonly string[]) => ['dues', 'rounds', groupIds],
   dueSummary: ['dues', 'summary'],
+  paymentPreview: (scope: object) => ['dues', 'preview', scope],
   reminders: ['dues', 'reminders'],
   pushRegistration: ['pushRegistration'],
   device: {
@@ -35,8 +36,6 @@ export const queryKeys = {
   },
   payments: {
     all: ['payments'],
-    previews: ['payments', 'preview'],
-    preview: (selection: object) => ['payments', 'preview', selection],
     detail: (paymentId: string) => ['payments', 'detail', paymentId],
   },
   payouts: {
@@ -71,7 +70,7 @@ export const queryKeys = {
 export const TRANSIENT_QUERY_KEYS = [
   ['groups', 'discover'],
   ['groups', 'joinCode'],
-  queryKeys.payments.previews,
+  ['dues', 'preview'],
   ['schedulePreview'],
   queryKeys.biometricEnrollment,
   queryKeys.deletionRequest,

@@ -9,8 +9,8 @@ export type GroupDetailTab = 'overview' | 'timeline' | 'members';
 export type TabParamList = {
   Home: undefined;
   Groups: { segment?: GroupsSegment } | undefined;
-  /** `groupId` preselects that group's dues. */
-  Pay: { groupId?: string } | undefined;
+  /** `groupId` preselects that group's dues. The screen's own filter, `groupIds`, overrides it. */
+  Pay: { groupId?: string; groupIds?: string[] } | undefined;
   Ledger: { groupId?: string } | undefined;
   Settings: undefined;
 };

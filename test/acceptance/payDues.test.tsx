@@ -33,6 +33,14 @@ async function enterAmount(text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Amount to pay'), text);
 }
 
+async function chooseGroup(groupName: string): Promise<void> {
+  await pressButton('All groups');
+  await userEvent.press(
+    await screen.findByRole('checkbox', { name: new RegExp(`^${groupName}.*due now`) }),
+  );
+  await pressButton('Apply');
+}
+
 function findEnabledButton(name: string): ReturnType<typeof screen.findByRole> {
   return screen.findByRole('button', { name, disabled: false });
 }
@@ -87,7 +95,7 @@ describe('Enter amount', () => {
   it('splits the amount over the chosen groups only', async () => {
     await openPayTab(await createMemberWithDues(server));
     await enterAmount('400');
-    await pressButton('Office Equb');
+    await chooseGroup('Office Equb');
 
     expect(await screen.findByText('Round 2 · paid ahead')).toBeOnTheScreen();
     expect(screen.queryByText('Round 1 · overdue')).toBeNull();
@@ -136,9 +144,17 @@ describe('Choose dues', () => {
     const member = await createMemberWithDues(server);
     await createConfirmedPayment(server, member, { amount: 50_000 });
     await openPayTab(member);
-    await pressButton('Merkato Traders');
+    await chooseGroup('Merkato Traders');
 
     expect(await findEnabledButton('Pay 500 birr')).toBeOnTheScreen();
+  });
+
+  it('preselects a round whose shares span two pages of dues', async () => {
+    const group = { shareAmount: 100, organizerShareCount: 70, daysUntilDue: 0 };
+    await openPayTab(await createMemberWithDues(server, [group, group, group]));
+
+    expect(await findEnabledButton('Pay 210 birr')).toBeOnTheScreen();
+    expect(screen.getAllByRole('checkbox', { name: /70 shares/, checked: true })).toHaveLength(3);
   });
 
   it('leaves a due with a pending payment unselected and marks it', async () => {

@@ -34,6 +34,11 @@ test('split payment', async ({ context, page, server, openApp, capture }) => {
   await page.getByRole('button', { name: 'Pay 1,000 birr' }).waitFor();
   await capture('choose');
 
+  await page.getByRole('button', { name: 'All groups' }).click();
+  await page.getByRole('checkbox', { name: /Merkato Traders.*due now/ }).click();
+  await capture('group-filter');
+  await page.getByRole('button', { name: 'Close' }).click();
+
   await openTab(page, 'Enter amount');
   await capture('amount-empty');
   await page.getByLabel('Amount to pay').fill('50');
@@ -128,7 +133,7 @@ test('longest names and largest amounts', async ({ context, page, server, openAp
 
   await openTab(page, 'Enter amount');
   await page.getByLabel('Amount to pay').fill('123,456,789.50');
-  await page.getByText('In full').waitFor();
+  await page.getByRole('button', { name: 'Pay 123,456,789.50 birr' }).waitFor();
   await capture('largest-amount');
 
   await server.confirmPayment(await startCheckout(context, page, 'Pay 123,456,789.50 birr'));
@@ -136,13 +141,13 @@ test('longest names and largest amounts', async ({ context, page, server, openAp
   await capture('largest-confirmed');
 });
 
-test('over 3,000 dues, most of them overdue', async ({ page, server, openApp, capture }) => {
+test('over 3,000 dues', async ({ page, server, openApp, capture }) => {
   const groups = Array.from<unknown, IndebtedGroup>({ length: 4 }, (_, index) => ({
     name: `Daily equb ${index + 1}`,
     cycle: 'daily',
     shareAmount: 1000,
     organizerShareCount: 28,
-    daysUntilDue: -25,
+    daysUntilDue: -1,
   }));
   await openApp({ member: await createMemberWithDues(server, groups) });
   await openTab(page, 'Pay');

@@ -135,7 +135,7 @@ pub struct DueRow {
 pub async fn list_due_rows(
     executor: impl SqliteExecutor<'_>,
     user_id: Uuid,
-    group_id: Option<Uuid>,
+    group_ids: Option<&[Uuid]>,
     as_of: Timestamp,
     after: Option<&DuePosition>,
     row_limit: u32,
@@ -153,7 +153,8 @@ pub async fn list_due_rows(
                    ORDER BY payments.created_at DESC) AS "pending_payment_id?: Uuid"
            FROM (
                SELECT * FROM dues
-               WHERE user_id = ?1 AND paid_amount < amount AND (?2 IS NULL OR group_id = ?2)
+               WHERE user_id = ?1 AND paid_amount < amount
+                 AND (?2 IS NULL OR group_id IN (SELECT unhex(value, '-') FROM json_each(?2)))
                  AND (?4 IS NULL
                       OR (overdue_at > ?3, due_date, group_id, share_index) > (?4, ?5, ?6, ?7))
                ORDER BY overdue_at > ?3, due_date, group_id, share_index
@@ -166,7 +167,7 @@ pub async fn list_due_rows(
                             AND shares.share_index = page.share_index
            ORDER BY overdue_at > ?3, page.due_date, page.group_id, page.share_index"#,
         user_id,
-        group_id,
+        group_ids.map(Json),
         as_of,
         after.map(|position| position.is_on_time),
         after.map(|position| position.due_date),

@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use super::queries::{GroupBalance, list_group_balances};
 use super::service::{self, Due};
-use crate::errors::Result;
+use crate::errors::{RequestError, Result};
 use crate::http::{CurrentUser, Page, PageQuery, State};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -18,7 +18,17 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 struct DueFilter {
-    group_id: Option<Uuid>,
+    /// Group ids, separated by commas. The default is every group.
+    group_ids: Option<String>,
+}
+
+fn parse_group_ids(text: &str) -> Result<Vec<Uuid>, RequestError> {
+    let group_ids = text.split(',').map(Uuid::parse_str);
+    group_ids
+        .collect::<Result<_, _>>()
+        .map_err(|error| RequestError::RequestInvalid {
+            reason: format!("groupIds is not a list of UUIDs: {error}"),
+        })
 }
 
 /// List the member's open dues in priority order.
@@ -30,7 +40,12 @@ async fn list_dues(
     filter: Query<DueFilter>,
     page_query: Query<PageQuery>,
 ) -> Result<Json<Page<Due>>> {
-    let page = service::list_dues(&state, user.id, filter.group_id, &page_query).await?;
+    let group_ids = filter
+        .group_ids
+        .as_deref()
+        .map(parse_group_ids)
+        .transpose()?;
+    let page = service::list_dues(&state, user.id, group_ids.as_deref(), &page_query).await?;
     Ok(Json(page))
 }
 

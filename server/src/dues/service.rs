@@ -45,7 +45,7 @@ struct DueCursor {
 pub async fn list_dues(
     state: &AppState,
     user_id: Uuid,
-    group_id: Option<Uuid>,
+    group_ids: Option<&[Uuid]>,
     page_query: &PageQuery,
 ) -> Result<Page<Due>> {
     let now = state.now();
@@ -54,7 +54,7 @@ pub async fn list_dues(
     let after = cursor.as_ref().map(|cursor| &cursor.position);
     let row_limit = page_query.get_row_limit()?;
     let readers = &state.database.readers;
-    let rows = queries::list_due_rows(readers, user_id, group_id, as_of, after, row_limit).await?;
+    let rows = queries::list_due_rows(readers, user_id, group_ids, as_of, after, row_limit).await?;
 
     let page = page_query.build_page(rows, |row| DueCursor {
         as_of,

@@ -1,5 +1,6 @@
 use chrono::TimeDelta;
 use serde_json::{Value, json};
+use uuid::Uuid;
 
 use crate::helpers::{Member, TestApp, get_string};
 use crate::payments::scenario::{Scenario, select_fields};
@@ -74,13 +75,22 @@ async fn pages_skip_nothing_when_a_due_turns_overdue_between_them() {
 }
 
 #[tokio::test]
-async fn group_id_limits_the_list() {
+async fn group_ids_limit_the_list() {
     let scenario = Scenario::create().await;
 
-    let path = format!("/dues?groupId={}", scenario.group_b_id);
+    let path = format!("/dues?groupIds={},{}", scenario.group_b_id, Uuid::nil());
     let page = scenario.payer.get(&path).await.expect_success();
     let fields = select_fields(&page["items"], &["groupName", "roundNumber"]);
     assert_eq!(fields, json!([["Group B", 1], ["Group B", 2]]));
+}
+
+#[tokio::test]
+async fn malformed_group_ids_are_refused() {
+    let app = TestApp::spawn().await;
+    let member = app.create_member("Selam").await;
+
+    let response = member.get("/dues?groupIds=first,second").await;
+    response.expect_problem(422, "request_invalid");
 }
 
 #[tokio::test]

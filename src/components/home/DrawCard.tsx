@@ -33,7 +33,7 @@ export function DrawCard({ draw }: { draw: UpcomingDraw }): ReactElement {
             )}
           </Text>
         </Stack>
-        <Countdown target={draw.drawAt} elapsedLabel={t('home.draw.isLive')} color="highlight" />
+        <Countdown target={draw.drawAt} elapsedLabel={t('home.draw.watch')} color="highlight" />
       </Row>
     </Card>
   );

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { NextDue } from '@/api/generated/types.gen';
-import { describeDueDate, describeRound, TIMING_TONES } from '@/components/payments/describeDue';
+import { describeDueDate, TIMING_TONES } from '@/components/payments/describeDue';
 import { DueBalance } from '@/components/payments/DueBalance';
 import { ListCard, ListRow, SectionHeader, Tile } from '@/components/ui';
+import { describeRound } from '@/utils/describeRound';
 import { getDueTiming } from '@/utils/dueRounds';
 import { getInitials } from '@/utils/text';
 

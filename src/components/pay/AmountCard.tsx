@@ -4,13 +4,15 @@ import { TextInput, View } from 'react-native';
 
 import type { GroupBalance } from '@/api/generated/types.gen';
 import { Card, Chip, Row, Text } from '@/components/ui';
-import { createStyles, fontFamilies, spacing, useTheme } from '@/theme';
+import { brandColors, createStyles, fontFamilies, spacing, useTheme } from '@/theme';
 import { formatAmount } from '@/utils/money';
 
 const MAX_TEXT_LENGTH = 24;
 /** Longer amounts use the smaller size, so that they fit a 320-point screen. */
 const MAX_LARGE_TEXT_LENGTH = 7;
 const MAX_FONT_SCALE = 1.15;
+/** As many as fit on one line. */
+const MAX_SHORTCUT_COUNT = 2;
 
 const SHORTCUTS = [
   ['overdue', 'overdueAmount'],
@@ -39,7 +41,9 @@ export function AmountCard({ text, onChangeText, balances, error }: AmountCardPr
   const shortcuts = SHORTCUTS.map(([name, field]) => ({
     name,
     amount: balances.reduce((sum, balance) => sum + balance[field], 0),
-  })).filter(({ amount }, index, all) => amount > (all[index - 1]?.amount ?? 0));
+  }))
+    .filter(({ amount }, index, all) => amount > (all[index - 1]?.amount ?? 0))
+    .slice(0, MAX_SHORTCUT_COUNT);
 
   return (
     <Card style={styles.card}>
@@ -93,14 +97,15 @@ export function AmountCard({ text, onChangeText, balances, error }: AmountCardPr
   );
 }
 
-const useStyles = createStyles(({ colors, foreground }) => ({
+const useStyles = createStyles(({ foreground }) => ({
   card: { gap: spacing.sm },
   inputFrame: {
     flexShrink: 1,
-    minWidth: 112,
+    minWidth: 88,
     height: 60,
+    marginBottom: spacing.xs,
     borderBottomWidth: 2,
-    borderBottomColor: colors.divider,
+    borderBottomColor: brandColors.gold,
   },
   digits: { fontFamily: fontFamilies.bold, fontSize: 44, color: foreground.accent },
   smallDigits: { fontSize: 26 },

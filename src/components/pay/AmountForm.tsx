@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,22 +12,19 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AmountCard } from './AmountCard';
-import { GroupChips } from './GroupChips';
 
 interface AmountFormProps {
-  groups: readonly GroupBalance[];
+  /** The balances of the groups that the amount is split over. */
+  balances: readonly GroupBalance[];
   typedAmount: TypedAmount;
   previewState: PreviewState;
-  /** Notices above the amount. */
-  children: ReactNode;
   onRefresh: () => Promise<unknown>;
 }
 
 export function AmountForm({
-  groups,
+  balances,
   typedAmount,
   previewState,
-  children,
   onRefresh,
 }: AmountFormProps): ReactElement {
   const { t } = useTranslation();
@@ -37,16 +34,10 @@ export function AmountForm({
 
   return (
     <ScrollBody onRefresh={onRefresh}>
-      {children}
-      <GroupChips
-        groups={groups}
-        selectedIds={typedAmount.groupIds}
-        onChange={typedAmount.setGroupIds}
-      />
       <AmountCard
         text={typedAmount.text}
         onChangeText={typedAmount.setText}
-        balances={typedAmount.balances}
+        balances={balances}
         error={inputError && getErrorMessage(inputError)}
       />
       <SectionHeader title={t('pay.split.title')} subtitle={t('pay.split.rule')} />

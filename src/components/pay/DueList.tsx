@@ -1,7 +1,8 @@
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { describeDueDate, describeRound } from '@/components/payments/describeDue';
+import { describeDueDate } from '@/components/payments/describeDue';
 import { DueBalance } from '@/components/payments/DueBalance';
 import {
   Badge,
@@ -14,6 +15,8 @@ import {
   SectionListBody,
 } from '@/components/ui';
 import type { DueSelection } from '@/hooks/dues/useDueSelection';
+import { spacing } from '@/theme';
+import { describeRound } from '@/utils/describeRound';
 import { type DueRound, type DueSection, groupIntoSections } from '@/utils/dueRounds';
 
 interface DueRoundRowProps {
@@ -34,7 +37,7 @@ const DueRoundRow = memo(function DueRoundRow({ round, isSelected, onChange }: D
       onChange={(isChecked) => onChange([round], isChecked)}
     >
       {round.hasPendingPayment && (
-        <Row>
+        <Row style={styles.badge}>
           <Badge tone="info" icon="hourglass-outline" label={t('pay.beingChecked')} />
         </Row>
       )}
@@ -44,7 +47,7 @@ const DueRoundRow = memo(function DueRoundRow({ round, isSelected, onChange }: D
 
 interface DueListProps {
   selection: DueSelection;
-  /** Notices and filters above the first section. */
+  /** A notice above the first section. */
   children: ReactNode;
   onRefresh: () => Promise<unknown>;
 }
@@ -53,6 +56,7 @@ export function DueList({ selection, children, onRefresh }: DueListProps): React
   const { t } = useTranslation();
   const { roundsQuery, selectedRoundIds, setRoundsSelected } = selection;
   const sections = useMemo(() => groupIntoSections(roundsQuery.data ?? []), [roundsQuery.data]);
+  const isPaidUp = sections[0]?.key === 'upcoming';
 
   function renderSectionHeader({ key, data }: DueSection): ReactElement {
     const isSelected = data.every((round) => selectedRoundIds.has(round.roundId));
@@ -74,12 +78,12 @@ export function DueList({ selection, children, onRefresh }: DueListProps): React
       pagination={roundsQuery}
       onRefresh={onRefresh}
       ListHeaderComponent={
-        <>
-          {children}
-          {sections[0]?.key === 'upcoming' && (
-            <Banner tone="primary" message={t('pay.nothingDueNow')} />
-          )}
-        </>
+        children || isPaidUp ? (
+          <>
+            {children}
+            {isPaidUp && <Banner tone="primary" message={t('pay.nothingDueNow')} />}
+          </>
+        ) : null
       }
       ListEmptyComponent={
         <QueryPlaceholder query={roundsQuery} skeleton={<ListSkeleton rowCount={5} />} />
@@ -95,3 +99,5 @@ export function DueList({ selection, children, onRefresh }: DueListProps): React
     />
   );
 }
+
+const styles = StyleSheet.create({ badge: { marginTop: spacing.xs } });

@@ -7,9 +7,10 @@ import { PayButton } from '@/components/payments/PayButton';
 import { PaymentLinesBar } from '@/components/payments/PaymentLines';
 import { PaymentSheet } from '@/components/payments/PaymentSheet';
 import { PreviewError } from '@/components/payments/PreviewError';
-import { ErrorBanner, Icon, Stack, Text, Touchable } from '@/components/ui';
+import { Icon, Stack, Text, Touchable, useToast } from '@/components/ui';
 import { useCheckout } from '@/hooks/payments/useCheckout';
 import type { PreviewState } from '@/hooks/payments/usePaymentPreview';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { MIN_TARGET_SIZE, spacing } from '@/theme';
 
 interface PayFooterProps {
@@ -27,7 +28,11 @@ export function PayFooter({
   isPreselecting,
 }: PayFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { startPayment, isPending, error } = useCheckout();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const { startPayment, isPending } = useCheckout({
+    onFailed: (error) => showToast(getErrorMessage(error), 'error'),
+  });
   const [sheetScope, setSheetScope] = useState<PaymentScope | null>(null);
   const { preview } = previewState;
 
@@ -38,7 +43,6 @@ export function PayFooter({
 
   return (
     <>
-      <ErrorBanner error={!previewState.error && error} />
       {hasSplitSummary && <PreviewError previewState={previewState} />}
       {hasSplitSummary && preview && (
         <Touchable

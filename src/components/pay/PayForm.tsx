@@ -11,7 +11,7 @@ import { usePaymentPreview } from '@/hooks/payments/usePaymentPreview';
 
 import { AmountForm } from './AmountForm';
 import { DueList } from './DueList';
-import { GroupChips } from './GroupChips';
+import { GroupFilterButton } from './GroupFilterButton';
 import { NothingToPay } from './NothingToPay';
 import { PayFooter } from './PayFooter';
 
@@ -19,17 +19,19 @@ const MODES = ['dues', 'amount'] as const;
 
 interface PayFormProps {
   dashboard: Dashboard | undefined;
-  groupId: string | undefined;
-  onChangeGroup: (groupId: string | undefined) => void;
+  /** Empty for all groups. */
+  groupIds: string[];
+  onChangeGroups: (groupIds: string[]) => void;
 }
 
-export function PayForm({ dashboard, groupId, onChangeGroup }: PayFormProps): ReactElement {
+export function PayForm({ dashboard, groupIds, onChangeGroups }: PayFormProps): ReactElement {
   const { t } = useTranslation();
   const [mode, setMode] = useState<(typeof MODES)[number]>('dues');
   const balancesQuery = useGroupBalances();
   const groups = balancesQuery.data ?? [];
-  const selection = useDueSelection(groupId);
-  const typedAmount = useTypedAmount(groups, groupId);
+  const isFiltered = groupIds.length > 0;
+  const selection = useDueSelection(groupIds);
+  const typedAmount = useTypedAmount(groupIds);
   const { scope } = mode === 'dues' ? selection : typedAmount;
   const previewState = usePaymentPreview(scope);
   const { roundsQuery } = selection;
@@ -43,13 +45,13 @@ export function PayForm({ dashboard, groupId, onChangeGroup }: PayFormProps): Re
     const pendingPayment = dashboard?.pendingPayment;
     const notice = pendingPayment && <PendingPaymentBanner payment={pendingPayment} />;
     if (hasNothingToPay) {
-      const hasOtherGroups = groupId !== undefined && groups.length > 0;
+      const hasOtherGroups = isFiltered && groups.length > 0;
       return (
         <ScrollBody onRefresh={refetchDues}>
           {notice}
           <NothingToPay
             hasActiveGroups={Boolean(dashboard?.groupCounts.active)}
-            onShowAllGroups={hasOtherGroups ? () => onChangeGroup(undefined) : undefined}
+            onShowAllGroups={hasOtherGroups ? () => onChangeGroups([]) : undefined}
           />
         </ScrollBody>
       );
@@ -57,26 +59,26 @@ export function PayForm({ dashboard, groupId, onChangeGroup }: PayFormProps): Re
     return mode === 'dues' ? (
       <DueList selection={selection} onRefresh={refetchDues}>
         {notice}
-        <GroupChips
-          groups={groups}
-          selectedIds={groupId ? [groupId] : []}
-          onChange={(groupIds) => onChangeGroup(groupIds.at(-1))}
-        />
       </DueList>
     ) : (
       <AmountForm
-        groups={groups}
+        balances={groups.filter(({ groupId }) => !isFiltered || groupIds.includes(groupId))}
         typedAmount={typedAmount}
         previewState={previewState}
         onRefresh={refetchDues}
-      >
-        {notice}
-      </AmountForm>
+      />
     );
   }
 
   const header = (
-    <Header title={t('pay.title')}>
+    <Header
+      title={t('pay.title')}
+      actions={
+        (isFiltered || groups.length > 1) && (
+          <GroupFilterButton groups={groups} selectedIds={groupIds} onChange={onChangeGroups} />
+        )
+      }
+    >
       {!hasNothingToPay && (
         <SegmentedControl
           options={MODES.map((value) => ({ value, label: t(`pay.modes.${value}`) }))}

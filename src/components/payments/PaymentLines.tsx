@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PaymentLine } from '@/api/generated/types.gen';
-import { Amount, Badge, Button, ListCard, ListRow, SplitBar, Tile } from '@/components/ui';
+import { RoundBalanceBadge } from '@/components/records/RoundBalanceBadge';
+import { Amount, Button, ListCard, ListRow, SplitBar, Tile } from '@/components/ui';
 import type { Tone } from '@/theme';
+import { describeRound } from '@/utils/describeRound';
 import { getDueTiming } from '@/utils/dueRounds';
-import { formatAmount } from '@/utils/money';
 
-import { describeRound, TIMING_TONES } from './describeDue';
+import { TIMING_TONES } from './describeDue';
 
 /** A payment can have 2,000 lines, and the card is not virtualized. */
 const LINE_BATCH_SIZE = 25;
@@ -49,14 +50,7 @@ function PaymentLineRow({ line, position }: { line: PaymentLine; position: numbe
       trailing={
         <>
           <Amount santim={line.amount} isUnitHidden />
-          {line.roundBalance > 0 ? (
-            <Badge
-              tone="gold"
-              label={t('pay.split.left', { amount: formatAmount(line.roundBalance) })}
-            />
-          ) : (
-            <Badge label={t('pay.split.inFull')} />
-          )}
+          <RoundBalanceBadge roundBalance={line.roundBalance} />
         </>
       }
     />

@@ -24,7 +24,7 @@ export function PaymentSheet({ scope, onClose }: PaymentSheetProps): ReactElemen
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const previewState = usePaymentPreview(scope);
-  const checkout = useCheckout(onClose);
+  const checkout = useCheckout({ onCreated: onClose });
   const { preview } = previewState;
   const overlappingPayment = preview?.overlappingPayment;
 

@@ -3,7 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Payment } from '@/api/generated/types.gen';
-import { Banner, Card, Countdown, Divider, KeyValueRow, Row, Text } from '@/components/ui';
+import {
+  Banner,
+  Card,
+  Countdown,
+  Divider,
+  KeyValueRow,
+  Row,
+  SectionHeader,
+  Text,
+} from '@/components/ui';
 import { formatDateTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
@@ -32,6 +41,7 @@ export function ResultDetails({ payment }: { payment: Payment }): ReactElement {
           )}
         </Card>
       )}
+      {state === 'waiting' && <SectionHeader isMinor title={t('pay.result.plannedSplit')} />}
       {state !== 'unopened' && lines.length > 0 && <PaymentLines lines={lines} />}
       <Card>
         {receiptNumber && <KeyValueRow label={t('pay.result.receipt')} value={receiptNumber} />}

@@ -27,12 +27,12 @@ function joinPages({ pages }: InfiniteData<DueRoundPage>): DueRound[] {
 
 export function createDueRoundsQueryOptions(
   client: Client,
-  groupId?: string,
+  groupIds: readonly string[] = [],
 ): UseInfiniteQueryOptions<DueRoundPage, Error, DueRound[], QueryKey, string | undefined> {
   return {
-    queryKey: queryKeys.dueRounds(groupId),
+    queryKey: queryKeys.dueRounds(groupIds),
     async queryFn({ pageParam: cursor, signal }) {
-      const query = { groupId, cursor, limit: PAGE_SIZE };
+      const query = { groupIds: groupIds.join(',') || undefined, cursor, limit: PAGE_SIZE };
       const { items, nextCursor } = (await listDues({ client, query, signal })).data;
       return { rounds: mergeDueRounds(items.map(toDueRound)), nextCursor };
     },
@@ -42,7 +42,7 @@ export function createDueRoundsQueryOptions(
   };
 }
 
-/** The member's open dues in priority order, one item for each round. */
-export function useDueRounds(groupId: string | undefined): UseInfiniteQueryResult<DueRound[]> {
-  return useInfiniteQuery(createDueRoundsQueryOptions(useApiClient(), groupId));
+/** The member's open dues in priority order, one item for each round. No ids means all groups. */
+export function useDueRounds(groupIds: readonly string[]): UseInfiniteQueryResult<DueRound[]> {
+  return useInfiniteQuery(createDueRoundsQueryOptions(useApiClient(), groupIds));
 }

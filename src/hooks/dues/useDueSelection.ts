@@ -18,9 +18,9 @@ export interface DueSelection {
 }
 
 /** The rounds of "Choose dues": those due now, as changed by the member's own choices. */
-export function useDueSelection(groupId: string | undefined): DueSelection {
+export function useDueSelection(groupIds: readonly string[]): DueSelection {
   const { haptics } = useAdapters();
-  const roundsQuery = useDueRounds(groupId);
+  const roundsQuery = useDueRounds(groupIds);
   const { data: rounds, hasNextPage, isFetching, isError, fetchNextPage } = roundsQuery;
   const [choices, setChoices] = useState<ReadonlyMap<string, boolean>>(new Map());
 
@@ -33,7 +33,7 @@ export function useDueSelection(groupId: string | undefined): DueSelection {
   const { selectedRoundIds, scope } = useMemo(() => {
     // Someone who singles out a group with nothing due now has come to pay its next round.
     const isPayingAhead = (round: DueRound, index: number): boolean =>
-      groupId !== undefined && index === 0 && !round.hasPendingPayment;
+      groupIds.length === 1 && index === 0 && !round.hasPendingPayment;
     const selectedRounds = (rounds ?? []).filter(
       (round, index) =>
         choices.get(round.roundId) ??
@@ -44,7 +44,7 @@ export function useDueSelection(groupId: string | undefined): DueSelection {
       selectedRoundIds: new Set(selectedRounds.map((round) => round.roundId)),
       scope: dueIds.length > 0 && !isPreselecting ? { dueIds } : null,
     };
-  }, [rounds, choices, preselection, groupId, isPreselecting]);
+  }, [rounds, choices, preselection, groupIds, isPreselecting]);
 
   const setRoundsSelected = useCallback(
     (changedRounds: readonly DueRound[], isSelected: boolean) => {

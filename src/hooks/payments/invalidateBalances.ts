@@ -7,7 +7,6 @@ export function invalidateBalances(queryClient: QueryClient): void {
   for (const queryKey of [
     queryKeys.dashboard,
     queryKeys.dues,
-    queryKeys.payments.previews,
     queryKeys.groups.all,
     queryKeys.rounds.all,
     queryKeys.ledger.all,

@@ -43,8 +43,14 @@ export interface Checkout {
   error: Error | null;
 }
 
-/** Creates a payment, calls `onCreated`, and opens the result screen with its checkout. */
-export function useCheckout(onCreated?: () => void): Checkout {
+interface CheckoutCallbacks {
+  /** Called before the result screen opens. */
+  onCreated?: () => void;
+  onFailed?: (error: Error) => void;
+}
+
+/** Creates a payment and opens the result screen with its checkout. */
+export function useCheckout({ onCreated, onFailed }: CheckoutCallbacks): Checkout {
   const client = useApiClient();
   const adapters = useAdapters();
   const navigation = useNavigation();
@@ -67,6 +73,7 @@ export function useCheckout(onCreated?: () => void): Checkout {
     },
     onError(failure) {
       adapters.haptics.notifyError();
+      onFailed?.(failure);
       // A refusal means that the dues on screen are out of date.
       if (isApiError(failure) && failure.status !== null) invalidateBalances(queryClient);
     },

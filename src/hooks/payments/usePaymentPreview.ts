@@ -23,7 +23,7 @@ export function usePaymentPreview(scope: PaymentScope | null): PreviewState {
   const isOnline = useIsOnline();
   const body = useDebouncedValue(scope);
   const { data, error, isPlaceholderData, refetch } = useQuery({
-    queryKey: queryKeys.payments.preview(body ?? {}),
+    queryKey: queryKeys.paymentPreview(body ?? {}),
     queryFn: body
       ? async ({ signal }) => (await previewPayment({ client, body, signal })).data
       : skipToken,

@@ -21,7 +21,7 @@ export const home: Translation<typeof english> = {
     settledMessage: 'ሁሉም ዙሮች ተከፍለዋል።',
     payAhead: 'አስቀድመው ይክፈሉ',
   },
-  draw: { time: 'ዕጣ {{time}}', isLive: 'በቀጥታ' },
+  draw: { time: 'ዕጣ {{time}}', watch: 'ይመልከቱ' },
   pendingPayout: {
     pot: '{{amount}} ደርሶዎታል',
     refund: '{{amount}} ተመላሽ',

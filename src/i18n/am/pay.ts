@@ -4,7 +4,14 @@ import type { Translation } from '@/i18n/types';
 export const pay: Translation<typeof english> = {
   title: 'መዋጮ ይክፈሉ',
   modes: { dues: 'መዋጮ ይምረጡ', amount: 'መጠን ያስገቡ' },
-  allGroups: 'ሁሉም እቁቦች',
+  filter: {
+    title: 'የሚከፍሉላቸው እቁቦች',
+    allGroups: 'ሁሉም እቁቦች',
+    groupCount_one: '{{count}} እቁብ',
+    groupCount_other: '{{count}} እቁቦች',
+    dueNow: 'አሁን የሚከፈል {{amount}}',
+    nothingDueNow: 'አሁን የሚከፈል የለም',
+  },
   sections: { overdue: 'ጊዜው ያለፈበት', today: 'ዛሬ የሚከፈል', upcoming: 'ቀጣይ' },
   selectAll: 'ሁሉንም ይምረጡ',
   daysLate_one: '{{count}} ቀን ዘግይቷል',
@@ -67,6 +74,7 @@ export const pay: Translation<typeof english> = {
       title: 'ክፍያው መጀመር አልቻለም',
       message: 'የክፍያ አቅራቢው ምላሽ እየሰጠ አይደለም። ምንም ገንዘብ አልተቀነሰም፤ ያለ ስጋት እንደገና መሞከር ይችላሉ።',
     },
+    plannedSplit: 'ሲረጋገጥ የሚከፍለው',
     timeLeft: 'ለመክፈል የቀረው ጊዜ',
     openCheckout: 'የክፍያ ገጹን ይክፈቱ',
     checkoutFailed: 'የክፍያ ገጹን መክፈት አልተቻለም። ስልክዎ የድር አሳሽ እንዳለው ያረጋግጡ።',

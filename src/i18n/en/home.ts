@@ -18,7 +18,7 @@ export const home = {
     settledMessage: 'Every round is paid.',
     payAhead: 'Pay ahead',
   },
-  draw: { time: 'Draw at {{time}}', isLive: 'Live' },
+  draw: { time: 'Draw at {{time}}', watch: 'Watch' },
   pendingPayout: {
     pot: 'You won {{amount}}',
     refund: 'Refund of {{amount}}',

@@ -1,7 +1,14 @@
 export const pay = {
   title: 'Pay dues',
   modes: { dues: 'Choose dues', amount: 'Enter amount' },
-  allGroups: 'All groups',
+  filter: {
+    title: 'Groups to pay',
+    allGroups: 'All groups',
+    groupCount_one: '{{count}} group',
+    groupCount_other: '{{count}} groups',
+    dueNow: '{{amount}} due now',
+    nothingDueNow: 'Nothing due now',
+  },
   sections: { overdue: 'Overdue', today: 'Due today', upcoming: 'Upcoming' },
   selectAll: 'Select all',
   daysLate_one: '{{count}} day late',
@@ -69,6 +76,7 @@ export const pay = {
       message:
         "The payment provider isn't answering. No money was taken, so it is safe to try again.",
     },
+    plannedSplit: 'Once confirmed, it pays',
     timeLeft: 'Time left to pay',
     openCheckout: 'Open payment page',
     checkoutFailed: "The payment page couldn't be opened. Check that this phone has a browser.",

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { queryKeys } from '@/api/queryKeys';
 import { PayForm } from '@/components/pay/PayForm';
@@ -8,6 +8,8 @@ import type { TabScreenProps } from '@/types/navigation';
 
 export function PayScreen({ navigation, route }: TabScreenProps<'Pay'>): ReactElement {
   const { data: dashboard } = useDashboard();
+  const { groupId, groupIds: filterIds } = route.params ?? {};
+  const groupIds = useMemo(() => filterIds ?? (groupId ? [groupId] : []), [filterIds, groupId]);
   useRefetchOnScreenFocus(queryKeys.dues);
 
   // The choices and the typed amount outlast a failed payment. A confirmed one resets them.
@@ -15,8 +17,8 @@ export function PayScreen({ navigation, route }: TabScreenProps<'Pay'>): ReactEl
     <PayForm
       key={dashboard?.totalPaid}
       dashboard={dashboard}
-      groupId={route.params?.groupId}
-      onChangeGroup={(groupId) => navigation.setParams({ groupId })}
+      groupIds={groupIds}
+      onChangeGroups={(chosenIds) => navigation.setParams({ groupIds: chosenIds })}
     />
   );
 }
