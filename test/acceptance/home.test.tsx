@@ -49,6 +49,15 @@ it('offers to pay ahead once nothing is due now', async () => {
   expect(await screen.findByText('Nothing is due now. You can pay ahead.')).toBeOnTheScreen();
 });
 
+it("preselects only a group's dues when paying from that group", async () => {
+  await renderApp(server, { member: await createMemberWithDues(server) });
+  await pressButton('Round 1 · 2 days late');
+  await pressButton('Pay 500 birr overdue');
+
+  expect(await screen.findByRole('button', { name: '1 group' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Pay 500 birr' })).toBeOnTheScreen();
+});
+
 it('describes the monthly chart to a screen reader', async () => {
   const member = await createMemberWithDues(server);
   await createConfirmedPayment(server, member, { isDueNow: true });

@@ -33,11 +33,10 @@ async function enterAmount(text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Amount to pay'), text);
 }
 
-async function chooseGroup(groupName: string): Promise<void> {
+/** The list behind the sheet has the same group names, so the row is found by its subtitle. */
+async function chooseGroup(dueNowText: string): Promise<void> {
   await pressButton('All groups');
-  await userEvent.press(
-    await screen.findByRole('checkbox', { name: new RegExp(`^${groupName}.*due now`) }),
-  );
+  await userEvent.press(await screen.findByRole('checkbox', { name: dueNowText }));
   await pressButton('Apply');
 }
 
@@ -95,7 +94,7 @@ describe('Enter amount', () => {
   it('splits the amount over the chosen groups only', async () => {
     await openPayTab(await createMemberWithDues(server));
     await enterAmount('400');
-    await chooseGroup('Office Equb');
+    await chooseGroup('300 birr due now');
 
     expect(await screen.findByText('Round 2 · paid ahead')).toBeOnTheScreen();
     expect(screen.queryByText('Round 1 · overdue')).toBeNull();
@@ -144,7 +143,7 @@ describe('Choose dues', () => {
     const member = await createMemberWithDues(server);
     await createConfirmedPayment(server, member, { amount: 50_000 });
     await openPayTab(member);
-    await chooseGroup('Merkato Traders');
+    await chooseGroup('Nothing due now');
 
     expect(await findEnabledButton('Pay 500 birr')).toBeOnTheScreen();
   });

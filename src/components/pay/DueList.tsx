@@ -19,6 +19,9 @@ import { spacing } from '@/theme';
 import { describeRound } from '@/utils/describeRound';
 import { type DueRound, type DueSection, groupIntoSections } from '@/utils/dueRounds';
 
+/** Each selection re-renders the mounted cells, so fewer are kept than the default 21 screens. */
+const MOUNTED_SCREEN_COUNT = 7;
+
 interface DueRoundRowProps {
   round: DueRound;
   isSelected: boolean;
@@ -74,6 +77,7 @@ export function DueList({ selection, children, onRefresh }: DueListProps): React
     <SectionListBody<DueRound, DueSection>
       isCard
       sections={sections}
+      windowSize={MOUNTED_SCREEN_COUNT}
       keyExtractor={(round) => round.roundId}
       pagination={roundsQuery}
       onRefresh={onRefresh}
