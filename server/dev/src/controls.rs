@@ -1,6 +1,6 @@
 //! Routes under `/dev` that drive the stand-ins. They answer loopback clients only.
 
-use actix_web::guard::fn_guard;
+use actix_web::guard::{GuardContext, fn_guard};
 use actix_web::web::{self, Data, Json, Path, Query, ServiceConfig};
 use actix_web::{get, post};
 use chrono::TimeDelta;
@@ -21,13 +21,9 @@ use crate::server::DevServer;
 const CLOCK_TOLERANCE: TimeDelta = TimeDelta::minutes(1);
 
 pub fn configure_routes(config: &mut ServiceConfig) {
-    let is_loopback_client = fn_guard(|context| {
-        let peer = context.head().peer_addr;
-        peer.is_some_and(|peer| peer.ip().to_canonical().is_loopback())
-    });
     config.service(
         web::scope("/dev")
-            .guard(is_loopback_client)
+            .guard(fn_guard(is_loopback_client))
             .service(get_last_code)
             .service(move_clock)
             .service(grant_reviewer_role)
@@ -36,6 +32,11 @@ pub fn configure_routes(config: &mut ServiceConfig) {
             .service(list_pushes)
             .service(run_audit),
     );
+}
+
+fn is_loopback_client(context: &GuardContext) -> bool {
+    let peer = context.head().peer_addr;
+    peer.is_some_and(|peer| peer.ip().to_canonical().is_loopback())
 }
 
 #[derive(Deserialize)]
@@ -147,4 +148,25 @@ async fn list_pushes(server: Data<DevServer>) -> Json<Value> {
 async fn run_audit(server: Data<DevServer>) -> Result<Json<Value>> {
     let violations = audit_ledger(&server.state.database.readers).await?;
     Ok(Json(json!({ "violations": violations })))
+}
+
+#[cfg(test)]
+mod tests {
+    use actix_web::test::TestRequest;
+
+    use super::is_loopback_client;
+
+    fn is_admitted(peer_address: &str) -> bool {
+        let request = TestRequest::default()
+            .peer_addr(peer_address.parse().unwrap())
+            .insert_header(("X-Forwarded-For", "127.0.0.1"));
+        is_loopback_client(&request.to_srv_request().guard_ctx())
+    }
+
+    #[test]
+    fn only_a_loopback_peer_is_admitted() {
+        assert!(is_admitted("127.0.0.1:5000"));
+        assert!(is_admitted("[::ffff:127.0.0.1]:5000"));
+        assert!(!is_admitted("192.168.1.20:5000"));
+    }
 }

@@ -139,10 +139,7 @@ async fn erased_number_opens_a_new_empty_account() {
 
 /// A member with an accepted deletion request, one hour before the erasure, who still owes money.
 async fn create_debtor_awaiting_erasure(app: &TestApp) -> Member {
-    let member = app.create_member(NAME).await;
-    let other_member = app.create_member("Bekele").await;
-    let holdings = [(&member, 1), (&other_member, 1)];
-    app.create_started_group(&holdings, json!({})).await;
+    let member = app.create_member_with_dues(1).await;
     app.advance_time_and_run_jobs(TimeDelta::days(8)).await;
     app.transfer_all_payouts().await;
     member.post_empty(DELETION_PATH).await.expect_success();

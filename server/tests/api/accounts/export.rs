@@ -63,10 +63,7 @@ async fn export_has_nothing_of_another_member() {
 #[tokio::test]
 async fn export_has_no_unrevealed_seed() {
     let app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
-    let other_member = app.create_member("Bekele").await;
-    app.create_started_group(&[(&member, 1), (&other_member, 1)], json!({}))
-        .await;
+    let member = app.create_member_with_dues(1).await;
     let seed_query = sqlx::query_scalar("SELECT seed FROM rounds");
     let seed: String = seed_query
         .fetch_one(&app.state.database.readers)

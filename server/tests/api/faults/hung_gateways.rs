@@ -20,14 +20,6 @@ const HUNG_CALL_COUNT: usize = 20;
 const LONG_TIMEOUT: Duration = Duration::from_secs(600);
 const POLL_INTERVAL: Duration = Duration::from_millis(20);
 
-async fn create_payer(app: &TestApp) -> Member {
-    let member = app.create_member("Almaz").await;
-    let other_member = app.create_member("Bekele").await;
-    app.create_started_group(&[(&member, 1), (&other_member, 1)], json!({}))
-        .await;
-    member
-}
-
 async fn accept_connections(listener: &TcpListener, connection_count: usize) -> Vec<TcpStream> {
     let connections = join_all((0..connection_count).map(|_| listener.accept())).await;
     connections
@@ -66,7 +58,7 @@ async fn hung_provider_blocks_neither_webhooks_nor_draws() {
     let mut app = TestApp::spawn_with_gateways(|gateways| gateways.payment_gateway = gateway).await;
     app.provider = provider;
     app.restart().await;
-    let member = create_payer(&app).await;
+    let member = app.create_member_with_dues(1).await;
     let create_payment = || Box::pin(member.create_payment(json!({ "amount": 50_000 })));
     let provider_ref = get_string(&create_payment().await, "providerRef");
     app.provider.set_behavior(ProviderBehavior::Hang);
@@ -94,7 +86,7 @@ async fn hung_smtp_server_blocks_no_payment() {
     let (listener, url) = bind_listener("smtp").await;
     let sender = Arc::new(create_sms_sender(url, LONG_TIMEOUT));
     let app = TestApp::spawn_with_gateways(|gateways| gateways.sms_sender = sender).await;
-    let member = create_payer(&app).await;
+    let member = app.create_member_with_dues(1).await;
     let code_requests = (0..HUNG_CALL_COUNT).map(|index| {
         let body = json!({ "phone": format!("09220000{index:02}") });
         Box::pin(app.anonymous.post("/auth/request-code", body))
@@ -117,7 +109,7 @@ async fn hung_push_relay_blocks_neither_payments_nor_draws() {
     let (listener, url) = bind_listener("http").await;
     let sender = Arc::new(create_push_sender(url));
     let app = TestApp::spawn_with_gateways(|gateways| gateways.push_sender = Some(sender)).await;
-    let member = create_payer(&app).await;
+    let member = app.create_member_with_dues(1).await;
     let registration = json!({ "token": "device-token", "platform": "android" });
     member
         .put("/me/push-token", registration)

@@ -111,6 +111,15 @@ impl TestApp {
         organizer.post_empty(&path).await.expect_success()
     }
 
+    /// Starts a default group of a new member with `share_count` shares and another with one.
+    pub async fn create_member_with_dues(&self, share_count: u32) -> Member {
+        let member = self.create_member("Almaz").await;
+        let other_member = self.create_member("Bekele").await;
+        let holdings = [(&member, share_count), (&other_member, 1)];
+        self.create_started_group(&holdings, json!({})).await;
+        member
+    }
+
     /// Creates a payment, has the provider confirm it, and returns it with its `receiptId`.
     pub async fn create_confirmed_payment(&self, member: &Member, body: Value) -> Value {
         let payment = member.create_payment(body).await;

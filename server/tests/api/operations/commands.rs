@@ -8,7 +8,7 @@ use tempfile::TempDir;
 use tokio::process::Command;
 
 use super::production_server::BINARY_PATH;
-use crate::helpers::{Member, TestApp, get_string};
+use crate::helpers::{TestApp, get_string};
 
 async fn run_command(data_directory: &Path, arguments: &[&str]) -> Output {
     let mut command = Command::new(BINARY_PATH);
@@ -32,19 +32,10 @@ async fn expect_command_failure(data_directory: &Path, arguments: &[&str], expec
     );
 }
 
-/// A member with 1,560 open dues.
-async fn create_payer(app: &TestApp) -> Member {
-    let member = app.create_member("Almaz").await;
-    let other_member = app.create_member("Bekele").await;
-    app.create_started_group(&[(&member, 39), (&other_member, 1)], json!({}))
-        .await;
-    member
-}
-
 #[tokio::test]
 async fn backup_under_write_load_restores_to_a_clean_audit() {
     let mut app = TestApp::spawn().await;
-    let member = create_payer(&app).await;
+    let member = app.create_member_with_dues(39).await;
     let earlier_payment = app.pay_first_due(&member).await;
     let data_directory = app.state.settings.data_directory.clone();
     let backup_directory = TempDir::new().unwrap();
@@ -101,7 +92,7 @@ async fn backup_overwrites_no_file() {
 #[tokio::test]
 async fn audit_fails_on_a_violation() {
     let app = TestApp::spawn().await;
-    create_payer(&app).await;
+    app.create_member_with_dues(39).await;
     let corruption = app
         .state
         .database

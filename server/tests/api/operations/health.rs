@@ -1,20 +1,12 @@
 use chrono::TimeDelta;
 use serde_json::json;
 
-use crate::helpers::{Member, TestApp, parse_time};
-
-async fn create_member_in_started_group(app: &TestApp) -> Member {
-    let member = app.create_member("Almaz").await;
-    let other_member = app.create_member("Bekele").await;
-    app.create_started_group(&[(&member, 1), (&other_member, 1)], json!({}))
-        .await;
-    member
-}
+use crate::helpers::{TestApp, parse_time};
 
 #[tokio::test]
 async fn health_reports_the_draw_delay_until_the_job_runs() {
     let app = TestApp::spawn().await;
-    create_member_in_started_group(&app).await;
+    app.create_member_with_dues(1).await;
     app.clock.set_time(parse_time("2027-03-01T15:01:30Z"));
 
     let health = app.anonymous.get("/health").await.expect_success();
@@ -28,7 +20,7 @@ async fn health_reports_the_draw_delay_until_the_job_runs() {
 #[tokio::test]
 async fn health_reports_undelivered_pushes() {
     let app = TestApp::spawn().await;
-    let member = create_member_in_started_group(&app).await;
+    let member = app.create_member_with_dues(1).await;
     let registration = json!({ "token": "device-token", "platform": "android" });
     member
         .put("/me/push-token", registration)
