@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createHash } from 'node:crypto';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import * as sdk from '@/api/generated/sdk.gen';
 import type { RoundDetail } from '@/api/generated/types.gen';
@@ -9,6 +9,7 @@ import { loadCommitments } from '@/platform/drawCommitments';
 
 import type { FakeDevice } from '../fakes/FakeDevice';
 import { createStartedGroup } from '../support/groups';
+import { setLaunchLink } from '../support/links';
 import { createMember, type Member } from '../support/members';
 import { renderApp, setUpDevServer } from '../support/renderApp';
 import { fetchOutcome, fetchRound, setClockBeforeDraw } from '../support/rounds';
@@ -39,7 +40,7 @@ async function createDraw(number = 1): Promise<DrawSetup> {
 }
 
 function openLink(member: Member, path: string): Promise<FakeDevice> {
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`zur://${path}`);
+  setLaunchLink(path);
   return renderApp(server, { member });
 }
 

@@ -10,7 +10,7 @@ import { createOpenGroup } from '../support/groups';
 import { createMember, createReviewer, type Member } from '../support/members';
 import { chooseGroupAction, openGroupAs, pickValue, typeText } from '../support/organizerScreens';
 import { renderApp, setUpDevServer } from '../support/renderApp';
-import { openTab, pressButton } from '../support/screens';
+import { openTab, pressButton, pressButtonTwice } from '../support/screens';
 
 const server = setUpDevServer();
 
@@ -65,6 +65,16 @@ describe('creating a group', () => {
     await openTab('Discover');
     await screen.findByText('No open groups right now');
     expect((await discoverGroups({ client: organizer.client })).data.items).toEqual([]);
+  });
+
+  it('creates one group for a double tap', async () => {
+    await openWizard();
+    await advanceToSummary();
+
+    await pressButtonTwice('Create the group');
+
+    await screen.findByText('Join code');
+    expect(await fetchMyGroups()).toHaveLength(1);
   });
 
   it('sends a public group to review', async () => {

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { getGroup, listMembers, updateGroup } from '@/api/generated/sdk.gen';
 import type { Group, Membership } from '@/api/generated/types.gen';
 
 import type { FakeDevice } from '../fakes/FakeDevice';
 import { createOpenGroup, createStartedGroup } from '../support/groups';
+import { setLaunchLink } from '../support/links';
 import { createMember, createReviewer, type Member } from '../support/members';
 import { createVerifiedGroup, joinAs } from '../support/memberships';
 import { renderApp, setUpDevServer } from '../support/renderApp';
@@ -24,10 +24,6 @@ beforeEach(async () => {
 async function createPublicGroup(terms: { totalShares?: number } = {}): Promise<Group> {
   const reviewer = await createReviewer(server);
   return createVerifiedGroup(server, { organizer, reviewer, maxSharesPerMember: 3, ...terms });
-}
-
-function setLaunchLink(path: string): void {
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`zur://${path}`);
 }
 
 async function openGroup(group: Group, viewer = member): Promise<FakeDevice> {
@@ -205,6 +201,19 @@ describe('before the start', () => {
     await pressButton('Leave the group');
 
     await screen.findByText('You left the group');
+    expect(await fetchMyMembership(group)).toBeNull();
+  });
+
+  it('withdraws a pending request', async () => {
+    const group = await createOpenGroup(server, { organizer });
+    await joinAs(member, group);
+    await openGroup(group);
+    await pressButton('More actions');
+    await pressButton(/Withdraw my request/);
+
+    await pressButton('Withdraw my request');
+
+    await screen.findByText('Your request was withdrawn');
     expect(await fetchMyMembership(group)).toBeNull();
   });
 

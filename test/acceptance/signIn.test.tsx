@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { getProfile, listSessions, revokeSession } from '@/api/generated/sdk.gen';
 import { navigationRef } from '@/navigation/navigationRef';
 
+import { setLaunchLink } from '../support/links';
 import { createMember, createPhone, signInAs } from '../support/members';
 import { renderApp, restartApp, setUpDevServer } from '../support/renderApp';
 import {
@@ -116,7 +116,7 @@ it('shows the lockout time after five incorrect codes', async () => {
 
 it('opens a deep link after sign-in', async () => {
   const { phone } = await createMember(server);
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('zur://join/K7Q2MX');
+  setLaunchLink('join/K7Q2MX');
   await renderApp(server);
 
   await signIn(server, phone);

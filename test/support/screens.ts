@@ -1,10 +1,19 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import type { DevServer } from './DevServer';
 
 /** Waits until the button is shown and enabled, then presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+/** Delivers two presses before the first one has rendered, as a slow phone does. */
+export async function pressButtonTwice(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
 }
 
 export async function openTab(name: string): Promise<void> {
