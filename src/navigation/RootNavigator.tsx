@@ -29,6 +29,7 @@ import type { RootStackParamList } from '@/types/navigation';
 import { useDeepLinks } from './deepLinks';
 import { navigationRef } from './navigationRef';
 import { useNotificationTaps } from './notificationTaps';
+import { renderScreenLayout } from './screenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -57,7 +58,7 @@ export function RootNavigator({ status }: RootNavigatorProps): ReactElement {
       onReady={() => setIsReady(true)}
     >
       <StatusBar style="light" />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         {status === 'signedOut' && (
           <>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />

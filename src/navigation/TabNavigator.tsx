@@ -9,6 +9,7 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import type { TabParamList } from '@/types/navigation';
 
 import { FloatingTabBar } from './FloatingTabBar';
+import { renderScreenLayout } from './screenLayout';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -16,6 +17,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
-import { BrandBackground, SheetSuppressionContext } from '@/components/ui';
+import { BrandBackground } from '@/components/ui';
 import { useAutoLock } from '@/hooks/lock/useAutoLock';
+import { CoveredContext } from '@/hooks/useIsCovered';
 import { useAppSelector } from '@/store/store';
 
 interface LockGateProps {
@@ -33,7 +34,7 @@ export function LockGate({ lockScreen, children }: LockGateProps): ReactElement 
         collapsable={false}
         style={[styles.content, isLocked && styles.hidden]}
       >
-        <SheetSuppressionContext value={isLocked}>{children}</SheetSuppressionContext>
+        <CoveredContext value={isLocked}>{children}</CoveredContext>
       </View>
       {isInBackground && <BrandBackground />}
       {isLocked && <View style={StyleSheet.absoluteFill}>{lockScreen}</View>}

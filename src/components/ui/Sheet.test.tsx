@@ -1,16 +1,17 @@
+import { CoveredContext } from '@/hooks/useIsCovered';
 import '@/i18n';
 
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { Sheet, SheetSuppressionContext } from './Sheet';
+import { Sheet } from './Sheet';
 
-async function renderSheet({ onClose = jest.fn(), isSuppressed = false }): Promise<void> {
+async function renderSheet({ onClose = jest.fn(), isCovered = false }): Promise<void> {
   await renderAsync(
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <SheetSuppressionContext value={isSuppressed}>
+      <CoveredContext value={isCovered}>
         <Sheet isVisible title="Terms" onClose={onClose} />
-      </SheetSuppressionContext>
+      </CoveredContext>
     </SafeAreaInsetsContext>,
   );
 }
@@ -24,8 +25,8 @@ it('closes on the Android back button', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-it('hides while the lock covers the app', async () => {
-  await renderSheet({ isSuppressed: true });
+it('hides while its screen is covered', async () => {
+  await renderSheet({ isCovered: true });
 
   expect(screen.queryByText('Terms')).toBeNull();
 });

@@ -1,12 +1,4 @@
-import {
-  createContext,
-  use,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -20,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCovered } from '@/hooks/useIsCovered';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { createStyles, radius, spacing } from '@/theme';
 
@@ -29,12 +22,6 @@ import { Text } from './Text';
 
 const ENTRY_DURATION_MS = 240;
 const ENTRY_DISTANCE = 160;
-
-/**
- * True while the lock covers the app. A sheet is a native modal above every view, so it hides
- * itself meanwhile. State survives if it lives in the component that renders the `Sheet`.
- */
-export const SheetSuppressionContext = createContext(false);
 
 export interface SheetProps {
   isVisible: boolean;
@@ -47,9 +34,13 @@ export interface SheetProps {
   scrollRef?: Ref<ScrollView>;
 }
 
+/**
+ * A native modal is above every view, so a sheet hides while the lock or another screen covers its
+ * own. State survives that if it lives in the component that renders the `Sheet`.
+ */
 export function Sheet({ isVisible, ...contentProps }: SheetProps): ReactElement | null {
-  const isSuppressed = use(SheetSuppressionContext);
-  if (!isVisible || isSuppressed) return null;
+  const isCovered = useIsCovered();
+  if (!isVisible || isCovered) return null;
 
   // No native animation: iOS cannot present a modal while another is animating out.
   return (
