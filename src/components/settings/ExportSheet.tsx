@@ -21,7 +21,6 @@ export function ExportSheet({ onClose }: Pick<SheetProps, 'onClose'>): ReactElem
   const dataExport = useExportData();
 
   function exportData(destination: 'share' | 'save'): void {
-    if (dataExport.isPending) return;
     dataExport.mutate(destination, {
       onSuccess: (isComplete) => {
         if (!isComplete) return;

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { SwitchRow, Tile, useToast } from '@/components/ui';
 import { useBiometrics } from '@/hooks/lock/useBiometrics';
 import { useSetLockEnabled } from '@/hooks/lock/useSetLockEnabled';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useAppSelector } from '@/store/store';
 
 export function LockRow(): ReactElement {
@@ -17,7 +17,7 @@ export function LockRow(): ReactElement {
   const setLockEnabled = useSetLockEnabled();
 
   // Turning it on proves that the sensor works; turning it off proves who holds the phone.
-  const change = useMutation({
+  const change = useExclusiveMutation({
     mutationFn: async (shouldEnable: boolean) => {
       const result = await authenticate();
       if (result === 'success') await setLockEnabled(shouldEnable);
@@ -33,7 +33,7 @@ export function LockRow(): ReactElement {
       subtitle={t(isEnrolled === false ? 'settings.lock.notEnrolled' : 'settings.lock.subtitle')}
       isOn={isEnabled}
       isDisabled={isEnrolled === false}
-      onChange={(shouldEnable) => !change.isPending && change.mutate(shouldEnable)}
+      onChange={change.mutate}
     />
   );
 }

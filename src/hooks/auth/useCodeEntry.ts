@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { isApiError } from '@/api/ApiError';
 import { CODE_LENGTH } from '@/components/ui';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useServerClock } from '@/hooks/useServerClock';
 import { useAdapters } from '@/platform/AdaptersContext';
 import { getServerTime } from '@/utils/serverClock';
@@ -39,7 +39,7 @@ export function useCodeEntry(
   const [code, setCode] = useState('');
   const [resendTime, setResendTime] = useState(() => getServerTime() + RESEND_DELAY_MS);
   const request = useRequestCode();
-  const submission = useMutation({
+  const submission = useExclusiveMutation({
     mutationFn: submitCode,
     onError: (error) => {
       haptics.notifyError();

@@ -1,8 +1,9 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import type { Client } from '@/api/generated/client';
 import { queryKeys } from '@/api/queryKeys';
 import { useApiClient } from '@/hooks/useApiClient';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 
 /**
  * A change to a group or a membership. It settles once the visible groups are current, after a
@@ -14,7 +15,7 @@ export function useGroupMutation<Result, Variables = void>(
 ): UseMutationResult<Result, Error, Variables> {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async (variables) => (await sendRequest(client, variables)).data,
     onSettled: async () => {
       void queryClient.invalidateQueries({ queryKey: queryKeys.dashboard });

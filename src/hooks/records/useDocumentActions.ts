@@ -1,4 +1,4 @@
-import { onlineManager, useMutation } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, isApiError, NETWORK_UNREACHABLE } from '@/api/ApiError';
@@ -6,6 +6,7 @@ import { downloadReceipt } from '@/api/generated/sdk.gen';
 import { useToast } from '@/components/ui';
 import { useApiClient } from '@/hooks/useApiClient';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { LocalFile } from '@/platform/adapters';
 import { useAdapters } from '@/platform/AdaptersContext';
@@ -65,15 +66,13 @@ export function useDocumentActions(source: DocumentSource): DocumentActionsState
     if (await files.saveFile(file)) showToast(t('receipts.saved', { name: file.name }));
   }
 
-  const { mutate, isPending, variables } = useMutation({
+  const { mutate, isPending, variables } = useExclusiveMutation({
     mutationFn: deliverFile,
     onError: (error) =>
       showToast(isApiError(error) ? getErrorMessage(error) : t('receipts.documentFailed'), 'error'),
   });
   return {
-    runAction: (action) => {
-      if (!isPending) mutate(action);
-    },
+    runAction: mutate,
     pendingAction: isPending ? variables : undefined,
   };
 }

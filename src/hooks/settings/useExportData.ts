@@ -1,7 +1,8 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import { exportData } from '@/api/generated/sdk.gen';
 import { useApiClient } from '@/hooks/useApiClient';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import type { LocalFile } from '@/platform/adapters';
 import { useAdapters } from '@/platform/AdaptersContext';
 import { getToday } from '@/utils/dates';
@@ -21,7 +22,7 @@ export function useExportData(): UseMutationResult<boolean, Error, 'share' | 'sa
     });
   }
 
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async (destination) => {
       const file = await downloadExport();
       if (destination === 'save') return files.saveFile(file);

@@ -34,7 +34,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
 
   function sendCode(): void {
     setIsSubmitted(true);
-    if (phone.isValid && !codeRequest.isPending) {
+    if (phone.isValid) {
       codeRequest.mutate(phone.value, {
         onSuccess: () => navigation.navigate('Code', { phone: phone.value }),
       });
