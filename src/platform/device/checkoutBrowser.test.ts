@@ -5,11 +5,24 @@ import { Platform } from 'react-native';
 import { checkoutBrowser } from './checkoutBrowser';
 
 jest.mock('expo-web-browser');
+jest.useFakeTimers();
+
+afterEach(() => {
+  jest.clearAllMocks();
+  jest.clearAllTimers();
+});
 
 it('opens the checkout address', async () => {
-  await checkoutBrowser.open('https://pay.example.com/1');
+  await Promise.all([checkoutBrowser.open('https://pay.example.com/1'), jest.runAllTimersAsync()]);
 
   expect(openBrowserAsync).toHaveBeenCalledWith('https://pay.example.com/1', expect.anything());
+});
+
+it('lets a closing sheet leave first on iOS only', async () => {
+  void checkoutBrowser.open('https://pay.example.com/1');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(openBrowserAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
 });
 
 it('dismisses the browser on iOS only', async () => {

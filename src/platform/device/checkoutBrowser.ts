@@ -5,8 +5,17 @@ import type { CheckoutBrowserAdapter } from '@/platform/adapters';
 
 import { hasErrorCode } from './errors';
 
+/**
+ * iOS presents the browser from the topmost view controller. If that is a sheet that is closing, the
+ * browser never appears, and expo-web-browser can then refuse every later page as locked.
+ */
+const IOS_SHEET_DISMISSAL_MS = 400;
+
 export const checkoutBrowser: CheckoutBrowserAdapter = {
   async open(url) {
+    if (Platform.OS === 'ios') {
+      await new Promise((resolve) => setTimeout(resolve, IOS_SHEET_DISMISSAL_MS));
+    }
     // showInRecents keeps the page open on Android while the member reads a provider's SMS.
     await WebBrowser.openBrowserAsync(url, { showInRecents: true, dismissButtonStyle: 'close' });
   },

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { BrandLayout } from '@/components/auth/BrandLayout';
 import { Banner, Button, Text, TextField } from '@/components/ui';
@@ -35,6 +35,8 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
   function sendCode(): void {
     setIsSubmitted(true);
     if (phone.isValid) {
+      // The next screen makes room only for a keyboard that opens after it has mounted.
+      Keyboard.dismiss();
       codeRequest.mutate(phone.value, {
         onSuccess: () => navigation.navigate('Code', { phone: phone.value }),
       });
