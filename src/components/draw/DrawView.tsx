@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import type { VerifiedRoundDetail } from '@/api/verifiedRounds';
 import { Button, Header, IconButton, QueryNotice, Screen, type QueryState } from '@/components/ui';
 import { useUserId } from '@/hooks/auth/useUserId';
 import { useDrawPhase } from '@/hooks/rounds/useDrawPhase';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerClock } from '@/hooks/useServerClock';
 import { useAdapters } from '@/platform/AdaptersContext';
@@ -46,16 +46,14 @@ export function DrawView({ round, query, onBack }: DrawViewProps): ReactElement 
     isOwnWin && !hasMismatch && (isWatched || round.payout?.status !== 'confirmed');
   const resultText = formatDrawResult(t, round, winner, hasMismatch);
 
-  const announceResult = useEffectEvent(() => {
+  const isLiveResult = isRevealed && isWatched;
+  const spokenResult = isOwnWin && !hasMismatch ? `${t('draw.youWon')} ${resultText}` : resultText;
+  useAnnouncement(isLiveResult ? spokenResult : null);
+  useEffect(() => {
+    if (!isLiveResult) return;
     if (hasMismatch) haptics.notifyError();
     else haptics.notifySuccess();
-    AccessibilityInfo.announceForAccessibility(
-      isOwnWin && !hasMismatch ? `${t('draw.youWon')} ${resultText}` : resultText,
-    );
-  });
-  useEffect(() => {
-    if (isRevealed && isWatched) announceResult();
-  }, [isRevealed, isWatched]);
+  }, [haptics, hasMismatch, isLiveResult]);
 
   function shareResult(): void {
     void share.shareText(`${resultText}\n\n${formatDrawValues(t, round, round.verification)}`);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Row, Text, Tile, Touchable } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { brandColors, spacing } from '@/theme';
 import { GROUP_FORM_STEPS, type GroupFormStep } from '@/utils/groupForm';
 
@@ -17,6 +18,7 @@ export function StepIndicator({ currentStep, onSelect }: StepIndicatorProps): Re
   const { t } = useTranslation();
   const currentIndex = GROUP_FORM_STEPS.indexOf(currentStep);
   const total = GROUP_FORM_STEPS.length;
+  useAnnouncement(t(`groupForm.steps.${currentStep}`));
 
   return (
     <Row role="tablist" gap="none" align="flex-start">

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { radius, spacing, useTheme, type Tone } from '@/theme';
+import { joinDetails } from '@/utils/text';
 
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';
@@ -33,6 +35,9 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { tones } = useTheme();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? joinDetails(title, message) : null);
+
   return (
     <Row gap="sm" align="flex-start" style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
       <Icon name={icon} color={tone} />
@@ -40,8 +45,8 @@ export function Banner({
         <Stack
           gap="none"
           accessible
-          role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
+          role={isAlert ? 'alert' : undefined}
+          aria-live={isAlert ? 'off' : 'polite'}
         >
           {title ? (
             <Text variant="label" color={tone}>

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -21,12 +23,14 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
+
   return (
     <Stack gap="sm">
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       {children}
       {error ? (
-        <Row accessible role="alert" aria-live="polite" gap="xs" align="flex-start">
+        <Row accessible role="alert" gap="xs" align="flex-start">
           <Icon name="alert-circle" size={17} color="danger" />
           <Text variant="caption" color="danger" style={styles.error}>
             {error}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
@@ -17,6 +17,13 @@ interface StepperProps {
 
 export function Stepper({ label, hint, value, min, max, onChange }: StepperProps): ReactElement {
   const { t } = useTranslation();
+
+  // The screen reader's focus stays on the button, away from the value.
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+  }
+
   return (
     <Row gap="xs">
       <Stack gap="none" isFlexible>
@@ -32,15 +39,9 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
         variant="tinted"
         label={t('common.decrease', { label })}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text
-        variant="title"
-        align="center"
-        aria-live="polite"
-        aria-label={`${label}, ${value}`}
-        style={styles.value}
-      >
+      <Text variant="title" align="center" aria-label={`${label}, ${value}`} style={styles.value}>
         {value}
       </Text>
       <IconButton
@@ -48,7 +49,7 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
         variant="tinted"
         label={t('common.increase', { label })}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Row>
   );

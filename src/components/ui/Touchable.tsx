@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -12,10 +13,15 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a button role and a pressed state. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  role = 'button',
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, so VoiceOver would not present it as a control.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       {...pressableProps}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
