@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 
 import { getProfile, listSessions } from '@/api/generated/sdk.gen';
 import type { User } from '@/api/generated/types.gen';
+import { am } from '@/i18n/am';
 import { formatPhone } from '@/utils/phone';
 
 import type { FakeDevice } from '../fakes/FakeDevice';

@@ -87,6 +87,7 @@ const useStyles = createStyles(({ colors, foreground, tones }) => ({
   },
   active: { borderWidth: 2, borderColor: foreground.accent },
   invalid: { borderColor: tones.danger.solid },
-  // iOS sends no touches to a view whose opacity is below 0.01.
-  input: { opacity: 0.015, color: colors.card },
+  // iOS sends no touches to a view whose opacity is below 0.01. The tiny font puts the caret
+  // at the end of the text wherever the member taps.
+  input: { opacity: 0.015, color: colors.card, fontSize: 1 },
 }));
