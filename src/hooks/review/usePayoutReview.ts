@@ -1,5 +1,4 @@
 import {
-  useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
@@ -18,6 +17,7 @@ import {
 import type { PayoutReview } from '@/api/generated/types.gen';
 import { queryKeys } from '@/api/queryKeys';
 import { useApiClient } from '@/hooks/useApiClient';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useAdapters } from '@/platform/AdaptersContext';
 
 export type PayoutAction =
@@ -66,7 +66,7 @@ export function usePayoutAction(payoutId: string): PayoutActionMutation {
   const client = useApiClient();
   const queryClient = useQueryClient();
   const { haptics } = useAdapters();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async (action) => (await sendAction(client, payoutId, action)).data,
     onSuccess: (payout) => {
       haptics.notifySuccess();

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { DiscardSheet } from '@/components/groupForm/DiscardSheet';
 import { AccountBlockBanner } from '@/components/payouts/AccountBlockBanner';
@@ -50,9 +51,11 @@ export function PayoutAccountScreen({
   const exit = useExitConfirmation(form.formState.isDirty);
 
   function requestCode(phone: string): void {
-    void form.handleSubmit((values) =>
-      codeRequest.mutate(phone, { onSuccess: () => setNewAccount(values) }),
-    )();
+    void form.handleSubmit((values) => {
+      // The sheet makes room only for a keyboard that opens after it has mounted.
+      Keyboard.dismiss();
+      codeRequest.mutate(phone, { onSuccess: () => setNewAccount(values) });
+    })();
   }
 
   function finishChange(): void {
