@@ -45,10 +45,8 @@ export const queryKeys = {
   ledger: {
     all: ['ledger'],
     list: (filters: object) => ['ledger', 'list', filters],
-    totals: (filters: object) => ['ledger', 'totals', filters],
   },
   receipts: {
-    all: ['receipts'],
     detail: (receiptId: string) => ['receipts', receiptId],
   },
   notifications: {

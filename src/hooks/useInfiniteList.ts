@@ -1,4 +1,5 @@
 import {
+  type InfiniteData,
   keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
@@ -16,6 +17,10 @@ interface PageRequest {
   query: { cursor?: string };
 }
 
+function joinPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
 /** Loads a list page by page, as one array. After a change of key, it shows the old items meanwhile. */
 export function useInfiniteList<Item>(
   queryKey: QueryKey,
@@ -28,7 +33,7 @@ export function useInfiniteList<Item>(
       (await fetchPage({ client, signal, query: { cursor } })).data,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: joinPages<Item>,
     placeholderData: keepPreviousData,
   });
 }

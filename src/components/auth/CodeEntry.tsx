@@ -44,7 +44,6 @@ export function CodeEntry({ entry }: { entry: CodeEntryState }): ReactElement {
         autoFocus
         value={entry.code}
         onChangeText={entry.changeCode}
-        extractCode={extractOneTimeCode}
         error={entry.error ? getErrorMessage(entry.error) : undefined}
       />
       {entry.hasResent && <Banner tone="primary" message={t('auth.code.resent')} />}

@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/ui';
 import type { DiscoverFilters } from '@/hooks/groups/useDiscoverGroups';
+import { CYCLES } from '@/utils/groupForm';
 import { formatAmount, formatMoney } from '@/utils/money';
 
 import { AmountRangeSheet, type AmountRange } from './AmountRangeSheet';
 import { OptionSheet } from './OptionSheet';
 
-const CYCLES = [undefined, 'daily', 'weekly', 'monthly'] as const;
 const SEAT_COUNTS = [undefined, 2, 3, 5, 10];
 
 function formatRange(t: TFunction, { minAmount, maxAmount }: AmountRange): string {
   if (minAmount && maxAmount) {
-    return t('groups.filters.amountBetween', { minimum: formatAmount(minAmount), maximum: formatMoney(t, maxAmount) });
+    return t('groups.filters.amountBetween', {
+      minimum: formatAmount(minAmount),
+      maximum: formatMoney(t, maxAmount),
+    });
   }
   if (minAmount) return t('groups.filters.amountFrom', { amount: formatMoney(t, minAmount) });
   if (maxAmount) return t('groups.filters.amountUpTo', { amount: formatMoney(t, maxAmount) });
@@ -42,10 +45,22 @@ export function DiscoverFilterChips({ filters, onChange }: DiscoverFilterChipsPr
   return (
     <>
       <ChipRow>
-        <Chip label={formatCycle(cycle)} isSelected={Boolean(cycle)} onPress={() => setOpenSheet('cycle')} />
-        <Chip label={formatRange(t, filters)} isSelected={Boolean(minAmount ?? maxAmount)} onPress={() => setOpenSheet('amount')} />
         <Chip
-          label={minAvailableShareCount ? t('groups.filters.minSeats', { number: minAvailableShareCount }) : t('groups.filters.seats')}
+          label={formatCycle(cycle)}
+          isSelected={Boolean(cycle)}
+          onPress={() => setOpenSheet('cycle')}
+        />
+        <Chip
+          label={formatRange(t, filters)}
+          isSelected={Boolean(minAmount ?? maxAmount)}
+          onPress={() => setOpenSheet('amount')}
+        />
+        <Chip
+          label={
+            minAvailableShareCount
+              ? t('groups.filters.minSeats', { number: minAvailableShareCount })
+              : t('groups.filters.seats')
+          }
           isSelected={Boolean(minAvailableShareCount)}
           onPress={() => setOpenSheet('seats')}
         />
@@ -54,16 +69,27 @@ export function DiscoverFilterChips({ filters, onChange }: DiscoverFilterChipsPr
         isVisible={openSheet === 'cycle'}
         onClose={closeSheet}
         title={t('groups.filters.cycleTitle')}
-        options={CYCLES.map((value) => ({ value, label: formatCycle(value) }))}
+        options={[undefined, ...CYCLES].map((value) => ({ value, label: formatCycle(value) }))}
         value={cycle}
         onChange={(value) => onChange({ ...filters, cycle: value })}
       />
-      {openSheet === 'amount' && <AmountRangeSheet range={filters} onChange={(range) => onChange({ ...filters, ...range })} onClose={closeSheet} />}
+      {openSheet === 'amount' && (
+        <AmountRangeSheet
+          range={filters}
+          onChange={(range) => onChange({ ...filters, ...range })}
+          onClose={closeSheet}
+        />
+      )}
       <OptionSheet
         isVisible={openSheet === 'seats'}
         onClose={closeSheet}
         title={t('groups.filters.seats')}
-        options={SEAT_COUNTS.map((value) => ({ value, label: value ? t('groups.filters.minSeats', { number: value }) : t('groups.filters.anySeats') }))}
+        options={SEAT_COUNTS.map((value) => ({
+          value,
+          label: value
+            ? t('groups.filters.minSeats', { number: value })
+            : t('groups.filters.anySeats'),
+        }))}
         value={minAvailableShareCount}
         onChange={(value) => onChange({ ...filters, minAvailableShareCount: value })}
       />

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { Group } from '@/api/generated/types.gen';
 import { GroupProgress } from '@/components/groups/GroupProgress';
 import { Card, Countdown, Row, Stack, Text } from '@/components/ui';
-import { useServerClock } from '@/hooks/useServerClock';
+import { useHasFirstDrawPassed } from '@/hooks/groups/useHasFirstDrawPassed';
 import { formatDrawDate } from '@/utils/groups';
 
 /** The planned first draw of a group that has not started, and how full the group is. */
 export function FirstDrawCard({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
-  const hasPassed = useServerClock((serverTime) => serverTime >= Date.parse(group.firstDrawAt));
+  const hasPassed = useHasFirstDrawPassed(group);
 
   return (
     <Card variant="gold">

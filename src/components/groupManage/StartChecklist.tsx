@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { Group } from '@/api/generated/types.gen';
 import { GroupProgress } from '@/components/groups/GroupProgress';
 import { Card, Icon, Row, Stack, Text } from '@/components/ui';
-import { useHasFirstDrawPassed } from '@/hooks/groupManage/useReplacementFirstDraw';
+import { useHasFirstDrawPassed } from '@/hooks/groups/useHasFirstDrawPassed';
 import { formatDrawDate } from '@/utils/groups';
 
 /** Why Start is unavailable. A passed date is no reason, since the start sheet replaces it. */

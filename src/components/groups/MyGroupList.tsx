@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Group } from '@/api/generated/types.gen';
+import { queryKeys } from '@/api/queryKeys';
 import { Button, EmptyState, QueryView, SectionHeader, SectionListBody } from '@/components/ui';
 import { useMyGroups } from '@/hooks/groups/useMyGroups';
-import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+import { useRefetchOnScreenFocus } from '@/hooks/useRefetchOnScreenFocus';
 import { isActiveMember } from '@/utils/groups';
 
 import { GroupCard, GroupCardSkeleton } from './GroupCard';
@@ -31,7 +32,7 @@ export function MyGroupList({ onDiscover }: { onDiscover: () => void }): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const groupsQuery = useMyGroups();
-  useRefetchOnFocus(groupsQuery.refetch);
+  useRefetchOnScreenFocus(queryKeys.groups.mine);
 
   return (
     <QueryView query={groupsQuery} skeleton={<GroupCardSkeleton />}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ListCard, ListSkeleton, QueryView, RadioRow, Sheet, Tile } from '@/components/ui';
 import { useMyGroups } from '@/hooks/groups/useMyGroups';
+import { hasGroupStarted } from '@/utils/groups';
 import { getInitials } from '@/utils/text';
 
 interface GroupFilterProps {
@@ -44,18 +45,16 @@ export function GroupFilter({ groupId, onChange }: GroupFilterProps): ReactEleme
                 isSelected={groupId === undefined}
                 onPress={() => selectGroup(undefined)}
               />
-              {groups
-                .filter(({ status }) => status === 'active' || status === 'completed')
-                .map(({ id, name, cycle }) => (
-                  <RadioRow
-                    key={id}
-                    leading={<Tile label={getInitials(name)} />}
-                    title={name}
-                    subtitle={t(`common.cycles.${cycle}`)}
-                    isSelected={id === groupId}
-                    onPress={() => selectGroup(id)}
-                  />
-                ))}
+              {groups.filter(hasGroupStarted).map(({ id, name, cycle }) => (
+                <RadioRow
+                  key={id}
+                  leading={<Tile label={getInitials(name)} />}
+                  title={name}
+                  subtitle={t(`common.cycles.${cycle}`)}
+                  isSelected={id === groupId}
+                  onPress={() => selectGroup(id)}
+                />
+              ))}
             </ListCard>
           )}
         </QueryView>

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStyles, radius, spacing } from '@/theme';
+import { extractOneTimeCode } from '@/utils/oneTimeCode';
 
 import { Field, type FieldProps } from './Field';
 import { Text } from './Text';
@@ -12,12 +13,8 @@ interface CodeInputProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
   value: string;
   onChangeText: (code: string) => void;
-  /** Extracts the code from typed or pasted text. The default keeps the digits. */
+  /** Extracts the code from typed or pasted text. The default reads a one-time code. */
   extractCode?: (text: string) => string;
-}
-
-function extractDigits(text: string): string {
-  return text.replace(/\D/g, '');
 }
 
 /** Six boxes under one invisible input, so that paste and SMS autofill work. */
@@ -28,7 +25,7 @@ export function CodeInput({
   error,
   value,
   onChangeText,
-  extractCode = extractDigits,
+  extractCode = extractOneTimeCode,
   ...inputProps
 }: CodeInputProps): ReactElement {
   const styles = useStyles();

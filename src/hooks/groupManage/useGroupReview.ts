@@ -1,27 +1,15 @@
-import {
-  useInfiniteQuery,
-  useQueryClient,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useQueryClient, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { approveGroup, listGroupsInReview, rejectGroup } from '@/api/generated/sdk.gen';
 import type { GroupInReview } from '@/api/generated/types.gen';
 import { queryKeys } from '@/api/queryKeys';
 import { useGroupMutation } from '@/hooks/groups/useGroupMutation';
-import { useApiClient } from '@/hooks/useApiClient';
+import { useInfiniteList } from '@/hooks/useInfiniteList';
 
 import type { GroupMutation } from './useGroupActions';
 
 export function useGroupsInReview(): UseInfiniteQueryResult<GroupInReview[]> {
-  const client = useApiClient();
-  return useInfiniteQuery({
-    queryKey: queryKeys.review.groups,
-    queryFn: async ({ signal, pageParam: cursor }) =>
-      (await listGroupsInReview({ client, signal, query: { cursor } })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return useInfiniteList(queryKeys.review.groups, (request) => listGroupsInReview(request));
 }
 
 export type ReviewDecision = { kind: 'approved' } | { kind: 'rejected'; reason: string };

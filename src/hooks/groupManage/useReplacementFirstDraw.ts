@@ -1,14 +1,10 @@
 import { useState } from 'react';
 
 import type { Group } from '@/api/generated/types.gen';
-import { useServerClock } from '@/hooks/useServerClock';
+import { useHasFirstDrawPassed } from '@/hooks/groups/useHasFirstDrawPassed';
 import { addDays, getToday } from '@/utils/dates';
 
 import type { FirstDraw } from './useGroupActions';
-
-export function useHasFirstDrawPassed({ firstDrawAt }: Group): boolean {
-  return useServerClock((now) => now >= Date.parse(firstDrawAt));
-}
 
 /** A new first draw, initially tomorrow's. It is undefined while the planned one is still ahead. */
 export function useReplacementFirstDraw(

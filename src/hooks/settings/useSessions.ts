@@ -8,17 +8,15 @@ import {
 
 import { listSessions, revokeSession } from '@/api/generated/sdk.gen';
 import type { Session } from '@/api/generated/types.gen';
+import { fetchAllPages } from '@/api/pagination';
 import { queryKeys } from '@/api/queryKeys';
 import { useApiClient } from '@/hooks/useApiClient';
-
-const MAXIMUM_PAGE_SIZE = 200;
 
 export function useSessions(): UseQueryResult<Session[]> {
   const client = useApiClient();
   return useQuery({
     queryKey: queryKeys.sessions,
-    queryFn: async ({ signal }) =>
-      (await listSessions({ client, signal, query: { limit: MAXIMUM_PAGE_SIZE } })).data.items,
+    queryFn: ({ signal }) => fetchAllPages((query) => listSessions({ client, signal, query })),
   });
 }
 

@@ -14,7 +14,6 @@ import { notifications } from './notifications';
 import { pay } from './pay';
 import { payouts } from './payouts';
 import { receipts } from './receipts';
-import { review } from './review';
 import { reviewQueue } from './reviewQueue';
 import { settings } from './settings';
 
@@ -35,7 +34,6 @@ export const am = {
   pay,
   payouts,
   receipts,
-  review,
   reviewQueue,
   settings,
 };
