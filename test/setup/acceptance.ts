@@ -19,8 +19,7 @@ jest.mock('@tanstack/query-async-storage-persister', () => {
 
 Object.assign(globalThis, { WebSocket });
 
-// Generous limits: they only end a test that has already failed.
-jest.setTimeout(180_000);
+// A generous limit: it only ends a test that has already failed.
 configure({ asyncUtilTimeout: 30_000 });
 
 // Responses from the real server arrive outside act(), which React would report for each one.
