@@ -96,9 +96,7 @@ it('refuses a range whose maximum is below its minimum', async () => {
 
   await applyAmountRange('2,000', '500');
 
-  expect(
-    await screen.findByText('This must not be lower than the first amount.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Enter at least the first amount.')).toBeOnTheScreen();
 });
 
 it('lists every group again after clearing a search without matches', async () => {

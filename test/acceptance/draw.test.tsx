@@ -249,6 +249,6 @@ describe('the timeline', () => {
     await pressButton(/Checked/);
 
     expect(await screen.findByText('3 shares in this draw')).toBeOnTheScreen();
-    expect(screen.getAllByText('Not paid')).toHaveLength(3);
+    expect(screen.getAllByText('Unpaid')).toHaveLength(3);
   });
 });

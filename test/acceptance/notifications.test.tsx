@@ -66,7 +66,7 @@ it('acceptance check 9: the winner gets a push, an inbox item and, after review,
   act(() => device.notifications.deliverNotification({}));
   await pressButton(/1,000 birr is confirmed\. Your receipt is ready\./);
   await screen.findByText('Transfer reference');
-  await pressButton('View receipt');
+  await pressButton('See the receipt');
 
   expect(await screen.findByText('Payout receipt')).toBeOnTheScreen();
   expect(await screen.findByText(/ZUR-\d{6}/)).toBeOnTheScreen();

@@ -38,7 +38,7 @@ describe('payout screen', () => {
     await openPayout(winner, payout);
 
     expect(await screen.findByText('Checking your name')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'View receipt' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'See the receipt' })).toBeNull();
   });
 });
 

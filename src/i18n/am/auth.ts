@@ -35,7 +35,7 @@ export const auth: Translation<typeof english> = {
   },
   signOut: {
     action: 'ይውጡ',
-    title: 'ከዙር መውጣት ይፈልጋሉ?',
+    title: 'ከመለያዎ መውጣት ይፈልጋሉ?',
     message: 'መዝገቦችዎ ከዚህ ስልክ ይሰረዛሉ፤ ማስታወሻዎቹም ይቆማሉ። እቁቦችዎና ቁጠባዎ እንዳሉ ይቆያሉ።',
     offline: 'ኢንተርኔት ስለሌለ ይህ ስልክ እስኪያስወግዱት ድረስ «የገቡባቸው ስልኮች» ውስጥ ይቆያል።',
     confirm: 'ከዚህ ስልክ ይውጡ',

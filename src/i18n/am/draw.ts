@@ -12,11 +12,11 @@ export const draw: Translation<typeof english> = {
   youWon: 'ደርሶዎታል!',
   shareWins: 'ለድርሻ {{number}} ወጥቷል',
   unknownWinner: 'ያልታወቀ ድርሻ',
-  result: '{{group}}፣ ዙር {{round}}፦ {{name}} በድርሻ {{number}} {{amount}} አሸንፈዋል።',
+  result: '{{group}}፣ ዙር {{round}}፦ {{name}} (ድርሻ {{number}}) {{amount}} ደርሷቸዋል።',
   replay: 'ዕጣውን እንደገና ይመልከቱ',
   shareResult: 'ውጤቱን ያጋሩ',
   shareWarning: 'ማስጠንቀቂያውን ያጋሩ',
-  collected: 'ከ{{pot}} {{collected}} ተሰብስቧል',
+  collected: 'ከ{{pot}} ውስጥ {{collected}} ተሰብስቧል',
   paidShares: 'ከ{{total}} ድርሻ {{paid}} ተከፍሏል',
   legend: { own: 'የእርስዎ', eligible: 'ዕጣ ውስጥ ያለ', won: 'የወጣለት' },
   seal: {
@@ -37,12 +37,12 @@ export const draw: Translation<typeof english> = {
   },
   winner: {
     title: 'እንኳን ደስ አለዎት፤ እቁቡ የእርስዎ ነው',
-    pot: 'የእቁቡ መጠን',
+    pot: 'የእቁብ መጠን',
     deductions: 'ጊዜው ያለፈበት መዋጮዎ',
     noDeductions: 'የለም',
-    net: 'የሚደርስዎት',
-    received: 'የወሰዱት',
-    openPayout: 'ክፍያዎን ይመልከቱ',
+    net: 'የሚቀበሉት',
+    received: 'የተቀበሉት',
+    openPayout: 'የእቁብ ገንዘብዎን ይመልከቱ',
   },
   verified: {
     title: 'በስልክዎ ተረጋግጧል',
@@ -81,7 +81,7 @@ export const draw: Translation<typeof english> = {
     outcome: 'ለ{{divisor}} ሲካፈል ቀሪው {{remainder}} ነው። ይህም ድርሻ {{number}}ን ይመርጣል።',
     limitsTitle: 'ይህ የሚያረጋግጠው',
     limits:
-      'ስልክዎ ማኅተሙን ከዕጣው በፊት አስቀምጦ ማረጋገጫው ካለፈ፣ ከዚያ ወዲህ ውጤቱን ማንም አልቀየረም። ኮዶቹ በዘፈቀደ መመረጣቸውንና በሚስጥር መያዛቸውን ግን የዙር መተግበሪያን ማመን ያስፈልጋል።',
+      'ስልክዎ ማኅተሙን ከዕጣው በፊት አስቀምጦ ማረጋገጫው ካለፈ፣ ከዚያ ወዲህ ውጤቱን ማንም አልቀየረም። ኮዶቹ በዕድል ስለመመረጣቸውና በሚስጥር ስለመያዛቸው ግን የዙር መተግበሪያን ማመን ያስፈልጋል።',
     copyAll: 'ሁሉንም ይቅዱ',
   },
   timeline: {

@@ -30,7 +30,7 @@ export const groupDetail: Translation<typeof english> = {
     withdraw: 'ጥያቄዎን ያንሱ',
     leave: 'ከእቁቡ ይውጡ',
     edit: 'እቁቡን ያስተካክሉ',
-    submit: 'ለግምገማ ያቅርቡ',
+    submit: 'ለግምገማ ይላኩ',
     open: 'እቁቡን ይክፈቱ',
     invite: 'አባላትን ይጋብዙ',
     manageMembers: 'አባላትን ያስተዳድሩ',
@@ -70,12 +70,12 @@ export const groupDetail: Translation<typeof english> = {
     scheduleForMe_other: 'ለ{{count}} ድርሻዎችዎ',
   },
   timeline: {
-    upcoming: 'መጪ',
+    upcoming: 'ገና ያልወጣ',
     emptyTitle: 'የሚታይ ዕጣ የለም',
     membersOnly: 'አሸናፊዎችን የሚያዩት አባላት ብቻ ናቸው።',
   },
   members: {
-    overdue: 'ውዝፍ',
+    overdue: 'ጊዜው ያለፈበት',
     count_one: '{{count}} አባል',
     count_other: '{{count}} አባላት',
     sharesTaken: 'ከ{{total}} ድርሻ {{filled}} ተይዟል',
@@ -84,8 +84,8 @@ export const groupDetail: Translation<typeof english> = {
     won_other: 'የዙር {{numbers}} አሸናፊ',
     termsNotAccepted: 'አዲሱን ውል ገና አልተቀበሉም',
     noArrears: 'መዋጮ የዘገየበት አባል የለም።',
-    arrears_one: '{{count}} አባል {{amount}} ውዝፍ አለባቸው።',
-    arrears_other: '{{count}} አባላት በድምሩ {{amount}} ውዝፍ አለባቸው።',
+    arrears_one: '{{count}} አባል ጊዜው ያለፈበት {{amount}} አለባቸው።',
+    arrears_other: '{{count}} አባላት በድምሩ ጊዜው ያለፈበት {{amount}} አለባቸው።',
   },
   picker: {
     label: 'ድርሻ',
@@ -102,7 +102,7 @@ export const groupDetail: Translation<typeof english> = {
       monthly: 'በየወሩ የሚከፍሉት',
     },
     total: 'የ{{rounds}} ዙሮች ድምር',
-    payout: 'የሚወስዱት',
+    payout: 'የሚቀበሉት',
     accept: 'ውሉን ተቀብያለሁ',
   },
   rules: {

@@ -24,9 +24,9 @@ export const groupForm: Translation<typeof english> = {
   },
   maxSharesPerMember: { label: 'የአንድ አባል ገደብ', hint: 'አንድ ሰው ቢበዛ የሚይዘው ድርሻ' },
   organizerShareCount: { label: 'የእኔ ድርሻዎች', hint: 'ቢያንስ አንድ ይይዛሉ' },
-  pot: { label: 'በየዙሩ የሚወጣው እቁብ', formula: '{{amount}} × {{shares}}' },
+  pot: { label: 'የየዙሩ የእቁብ መጠን', formula: '{{amount}} × {{shares}}' },
   cycle: { label: 'አባላት በየስንት ጊዜው ይከፍላሉ' },
-  startDate: { label: 'መጀመሪያ ቀን', hint: 'የመጀመሪያው መዋጮና ዕጣ ቀን (እ.ኤ.አ.)።' },
+  startDate: { label: 'የሚጀመርበት ቀን', hint: 'የመጀመሪያው መዋጮና ዕጣ ቀን (እ.ኤ.አ.)።' },
   drawTime: {
     label: 'የዕጣ ሰዓት',
     hint: {
@@ -56,7 +56,7 @@ export const groupForm: Translation<typeof english> = {
   discard: {
     title: 'ሳያስቀምጡ ይወጣሉ?',
     message: 'ያስገቡት መረጃ ይጠፋል።',
-    confirm: 'ይጥፋ',
+    confirm: 'ሳያስቀምጡ ይውጡ',
     keep: 'ማስተካከሉን ይቀጥሉ',
   },
 };

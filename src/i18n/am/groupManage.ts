@@ -97,7 +97,7 @@ export const groupManage: Translation<typeof english> = {
     termsNotAccepted_one: '{{count}} አባል አዲሱን ውል ገና አልተቀበሉም',
     termsNotAccepted_other: '{{count}} አባላት አዲሱን ውል ገና አልተቀበሉም',
     firstDraw: 'የመጀመሪያ ዕጣ፦ {{date}}',
-    datePassed: 'መጀመሪያ ቀኑ አልፏል። ሲያስጀምሩ አዲስ ቀን ይመርጣሉ።',
+    datePassed: 'የሚጀመርበት ቀን አልፏል። ሲያስጀምሩ አዲስ ቀን ይመርጣሉ።',
   },
   start: {
     action: 'እቁቡን ያስጀምሩ',

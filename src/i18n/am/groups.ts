@@ -33,7 +33,7 @@ export const groups: Translation<typeof english> = {
     rejected: 'አልጸደቀም',
   },
   card: {
-    starts: 'መጀመሪያ',
+    starts: 'የሚጀመረው',
     nextDue: 'ቀጣይ መዋጮ',
     dueOn: 'መክፈያ ቀን',
     overdue: 'ጊዜው ያለፈበት',
@@ -49,7 +49,7 @@ export const groups: Translation<typeof english> = {
     pot: 'የእቁብ መጠን',
     sharesTaken: 'የተያዙ ድርሻዎች',
     memberLimit: 'የአንድ አባል ገደብ',
-    startDate: 'መጀመሪያ ቀን',
+    startDate: 'የሚጀመርበት ቀን',
     lastRound: 'የመጨረሻ ዙር',
     drawTime: 'የዕጣ ሰዓት',
   },
@@ -71,7 +71,7 @@ export const groups: Translation<typeof english> = {
     clearFilters: 'ፍለጋውንና ማጣሪያዎቹን ያጽዱ',
   },
   filters: {
-    anyCycle: 'ሁሉም ዑደት',
+    anyCycle: 'ማንኛውም ዑደት',
     cycleTitle: 'በየስንት ጊዜው እንደሚከፍሉ',
     amount: 'መጠን',
     amountTitle: 'የአንድ ድርሻ መጠን',

@@ -3,7 +3,7 @@ import type { Translation } from '@/i18n/types';
 
 export const ledger: Translation<typeof english> = {
   totals: { paid: 'የከፈሉት', deducted: 'የተቀነሰ', received: 'የተቀበሉት', refunded: 'የተመለሰ' },
-  kinds: { payment: 'ክፍያ', deduction: 'ቅናሽ', payout: 'የወሰዱት እቁብ', refund: 'ተመላሽ' },
+  kinds: { payment: 'ክፍያ', deduction: 'ተቀናሽ', payout: 'የወሰዱት እቁብ', refund: 'ተመላሽ' },
   paymentToGroups_one: 'ለ{{count}} እቁብ ክፍያ',
   paymentToGroups_other: 'ለ{{count}} እቁቦች ክፍያ',
   paymentFailed: 'ክፍያው አልተሳካም',
@@ -33,7 +33,7 @@ export const ledger: Translation<typeof english> = {
     action: 'መዋጮ ይክፈሉ',
   },
   noMatches: {
-    title: 'ከማጣሪያዎቹ ጋር የሚስማማ የለም',
+    title: 'ከማጣሪያዎቹ ጋር የሚዛመድ የለም',
     message: 'ሌላ እቁብ ወይም ሌሎች ቀኖችን ይሞክሩ።',
     action: 'ማጣሪያዎቹን ያጽዱ',
   },

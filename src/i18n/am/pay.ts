@@ -29,7 +29,7 @@ export const pay: Translation<typeof english> = {
   },
   amount: {
     label: 'የሚከፍሉት መጠን',
-    overdue: 'ያለፈበት {{amount}}',
+    overdue: 'ጊዜው ያለፈበት {{amount}}',
     dueNow: 'የአሁን {{amount}}',
     everything: 'ሁሉም {{amount}}',
     hint: 'እንዴት እንደሚከፋፈል ለማየት መጠን ያስገቡ።',
@@ -40,7 +40,7 @@ export const pay: Translation<typeof english> = {
     rule: 'መጀመሪያ ጊዜው ያለፈበት፣ ከዚያም ቀኑ የቀደመው።',
     open: 'ክፍፍሉን ይመልከቱ',
     overdue: 'ጊዜው ያለፈበት',
-    paidAhead: 'ቅድሚያ ክፍያ',
+    paidAhead: 'ቅድመ ክፍያ',
     inFull: 'ሙሉ',
     left: '{{amount}} ቀሪ',
     showMore: 'ተጨማሪ ይመልከቱ ({{count}})',
@@ -59,7 +59,7 @@ export const pay: Translation<typeof english> = {
     loadingTitle: 'ክፍያ',
     waiting: {
       title: 'ማረጋገጫ በመጠባበቅ ላይ',
-      message: 'ክፍያውን በአቅራቢው ገጽ ላይ ያጠናቁ። ይህ ገጽ በራሱ ይታደሳል፤ ቢወጡም እናሳውቅዎታለን።',
+      message: 'ክፍያውን በአቅራቢው ገጽ ላይ ያጠናቅቁ። ይህ ገጽ በራሱ ይታደሳል፤ ቢወጡም እናሳውቅዎታለን።',
     },
     confirmed: { title: 'ክፍያው ተረጋግጧል' },
     failed: {
@@ -71,7 +71,7 @@ export const pay: Translation<typeof english> = {
       message: 'በ30 ደቂቃ ውስጥ አልተጠናቀቀም። መዋጮዎችዎ አልተቀየሩም። ከሂሳብዎ ገንዘብ ተቀንሶ ከሆነ አቅራቢው እንዳረጋገጠ ይቆጠርልዎታል።',
     },
     unopened: {
-      title: 'ክፍያው መጀመር አልቻለም',
+      title: 'ክፍያውን መጀመር አልተቻለም',
       message: 'የክፍያ አቅራቢው ምላሽ እየሰጠ አይደለም። ምንም ገንዘብ አልተቀነሰም፤ ያለ ስጋት እንደገና መሞከር ይችላሉ።',
     },
     plannedSplit: 'ሲረጋገጥ የሚከፍለው',
@@ -82,9 +82,9 @@ export const pay: Translation<typeof english> = {
     tryAgain: 'እንደገና ይሞክሩ',
     receipt: 'ደረሰኝ',
     date: 'ቀን',
-    providerRef: 'የአቅራቢው መለያ ቁጥር',
+    providerRef: 'የክፍያ አቅራቢ ማጣቀሻ',
     refundTitle: '{{amount}} ይመለስልዎታል',
-    refundMessage: 'ክፍያው ሲደርስ መዋጮዎችዎ ከሚያስፈልጋቸው በላይ የሆነው ይህ ነው።',
+    refundMessage: 'ይህ ከመዋጮዎ በላይ የከፈሉት ገንዘብ ነው።',
     followRefund: 'ተመላሹን ይከታተሉ',
     amountDiffers: 'አቅራቢው በ{{requested}} ፈንታ {{captured}} ተቀብሏል።',
   },

@@ -18,7 +18,7 @@ export const receipts: Translation<typeof english> = {
   transferReference: 'የዝውውር ማጣቀሻ',
   splitHeading: 'እንዴት እንደተከፋፈለ',
   potHeading: 'ከእቁቡ ገንዘብ የደረሰዎት',
-  pot: 'የእቁቡ ገንዘብ',
+  pot: 'የእቁብ መጠን',
   overdueDues: 'ጊዜው ያለፈበት መዋጮ',
   overpayment: 'ከመዋጮ በላይ የተከፈለ',
   total: 'ድምር',

@@ -31,7 +31,7 @@ export const draw = {
     winner: 'Winner',
     paid: 'Paid',
     partial: '{{amount}} paid',
-    unpaid: 'Not paid',
+    unpaid: 'Unpaid',
   },
   winner: {
     title: 'Congratulations, the pot is yours',

@@ -104,7 +104,7 @@ export const groupDetail = {
     accept: 'I accept these terms',
   },
   rules: {
-    noLeaving: 'Nobody can leave after the start. You pay every round, also after you win.',
+    noLeaving: 'Nobody can leave after the start. You pay every round, even after you win.',
     payInApp: 'Only payments made in Zur count.',
     latePayers: "A member who stops paying can delay other members' payouts.",
   },
@@ -113,7 +113,7 @@ export const groupDetail = {
     confirm_one: 'Join with {{count}} share',
     confirm_other: 'Join with {{count}} shares',
     joined: 'You have joined the group',
-    showPhone: 'Show my phone number',
+    showPhone: 'Show my number',
     showPhoneHint:
       'To the organizer now, and to members after the start. Applies to all your groups.',
   },

@@ -21,7 +21,7 @@ export const groupForm = {
   },
   maxSharesPerMember: { label: 'Limit per member', hint: 'The most shares one person can hold' },
   organizerShareCount: { label: 'My shares', hint: 'You hold at least one' },
-  pot: { label: 'Pot of each round', formula: '{{amount}} × {{shares}}' },
+  pot: { label: 'Pot each round', formula: '{{amount}} × {{shares}}' },
   cycle: { label: 'How often members pay' },
   startDate: { label: 'Start date', hint: 'The first dues and the first draw are on this day.' },
   drawTime: {

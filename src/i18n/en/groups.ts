@@ -7,7 +7,7 @@ export const groups = {
     discover: 'Discover',
   },
   sections: {
-    running: 'Running',
+    running: 'Active',
     notStarted: 'Not started yet',
     requests: 'Waiting for the organizer',
     finished: 'Finished',
@@ -76,7 +76,7 @@ export const groups = {
     anyAmount: 'Any amount',
     minAmount: 'At least',
     maxAmount: 'At most',
-    rangeReversed: 'This must not be lower than the first amount.',
+    rangeReversed: 'Enter at least the first amount.',
     amountBetween: '{{minimum}}–{{maximum}}',
     amountFrom: 'From {{amount}}',
     amountUpTo: 'Up to {{amount}}',

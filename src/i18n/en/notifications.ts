@@ -20,12 +20,12 @@ export const notifications = {
   },
   actions: {
     pay: 'Pay now',
-    viewReceipt: 'View receipt',
+    viewReceipt: 'See the receipt',
     viewDraw: 'See the draw',
-    viewPayout: 'Track the money',
+    viewPayout: 'Follow the transfer',
     viewAccount: 'Check the account',
     viewRequests: 'Answer the request',
-    viewTerms: 'Review the terms',
+    viewTerms: 'Read the new terms',
     startGroup: 'Start the group',
   },
   duesUpcoming: {
@@ -72,7 +72,7 @@ export const notifications = {
   groupEvents: {
     approved: 'Your group is verified and open.',
     rejected: 'Your group needs changes.',
-    joinRequested: 'A request awaits your answer.',
+    joinRequested: 'A request is waiting for you.',
     memberJoined: 'A new member joined.',
     memberLeft: 'A member left.',
     sharesChanged: 'A member changed their shares.',
@@ -80,7 +80,7 @@ export const notifications = {
     requestApproved: 'Your request was approved.',
     requestDeclined: 'Your request was declined.',
     memberRemoved: 'The organizer removed you.',
-    termsChanged: 'Please review the new terms.',
+    termsChanged: 'Please read the new terms.',
     startPostponed: 'The start was postponed.',
     started: 'Your equb has started.',
     cancelled: 'The group was cancelled.',

@@ -42,7 +42,7 @@ export const pay = {
     left: '{{amount}} left',
     showMore: 'Show more ({{count}})',
     deferred:
-      'These are as many dues as one payment can cover. You can pay the other {{amount}} right after it.',
+      'One payment can cover only this many dues. You can pay the other {{amount}} right after it.',
   },
   button: { pay: 'Pay', payAmount: 'Pay {{amount}}', payAnyway: 'Pay {{amount}} anyway' },
   offline: "You're offline. Paying needs a connection.",
@@ -86,7 +86,7 @@ export const pay = {
     date: 'Date',
     providerRef: 'Provider reference',
     refundTitle: '{{amount}} will be refunded',
-    refundMessage: 'This is more than your dues needed when the payment arrived.',
+    refundMessage: 'This is the part of your payment that was above your dues.',
     followRefund: 'Follow the refund',
     amountDiffers: 'The provider collected {{captured}} instead of {{requested}}.',
   },

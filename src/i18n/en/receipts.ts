@@ -30,5 +30,5 @@ export const receipts = {
   documentFailed: "The document couldn't be prepared. Please try again.",
   copy: 'Offline copy',
   copyNote:
-    'This copy was made on a phone from saved records. The document of record can be downloaded in Zur with a connection.',
+    'This copy was made on a phone from saved records. Download the original in Zur when you are online.',
 } as const;

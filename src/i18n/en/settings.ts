@@ -12,7 +12,7 @@ export const settings = {
       off: 'No reminders and no overdue notices',
     },
   },
-  payoutAccount: { title: 'Payout account', subtitle: 'Where your pot is sent' },
+  payoutAccount: { title: 'Payout account', subtitle: 'Where your payouts go' },
   phone: {
     title: 'Show my number',
     shown: 'Your organizers and fellow members can see it',

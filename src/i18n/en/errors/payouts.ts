@@ -7,7 +7,8 @@ export const payoutsErrors = {
   payout_claimed_by_other: 'Another reviewer is sending this. You can take over at {{takeoverAt}}.',
   payout_account_recently_changed:
     'The member changed their payout account. This can be sent from {{unblockAt}}.',
-  shortfall_not_acknowledged: 'The group is {{shortfallAmount}} short. Acknowledge that to go on.',
+  shortfall_not_acknowledged:
+    'The group is {{shortfallAmount}} short. Tick the box to send it anyway.',
   transfer_reference_required: 'Enter the reference from the bank or wallet.',
   transfer_reference_reused: 'This reference belongs to another transfer. Check it again.',
   bank_account_number_invalid:
