@@ -1,4 +1,4 @@
-import { rejectGroup, updateGroup, updateProfile } from '@/api/generated/sdk.gen';
+import { cancelGroup, rejectGroup, updateGroup, updateProfile } from '@/api/generated/sdk.gen';
 
 import { createOpenGroup, createStartedGroup } from '../support/groups';
 import { createMember, createReviewer } from '../support/members';
@@ -99,6 +99,30 @@ test('organizer of an active group', async ({ page, context, server, openApp, ca
   await capture('members');
   await context.setOffline(true);
   await capture('members-offline');
+});
+
+test('in review, then cancelled', async ({ page, server, openApp, capture }) => {
+  const organizer = await createMember(server);
+  const { id } = await createOpenGroup(server, { organizer, visibility: 'public' });
+  await openApp({ member: organizer, path: `/groups/${id}` });
+  await expect(page.getByText('A reviewer is checking this group')).toBeVisible();
+  await capture('in-review');
+
+  await cancelGroup({ client: organizer.client, path: { id } });
+  await openApp({ member: organizer, path: `/groups/${id}` });
+  await expect(page.getByText('This group was cancelled')).toBeVisible();
+  await capture('cancelled');
+});
+
+test('completed', async ({ page, server, openApp, capture }) => {
+  const organizer = await createMember(server);
+  const { id } = await createStartedGroup(server, { organizer });
+  await server.advanceClock({ days: 10 });
+  await openApp({ member: organizer, path: `/groups/${id}` });
+  await expect(page.getByText('Every round has been drawn')).toBeVisible();
+  await capture('completed');
+  await page.getByRole('tab', { name: 'Timeline' }).click();
+  await capture('completed-timeline');
 });
 
 test('unavailable and loading', async ({ page, server, openApp, capture }) => {

@@ -3,23 +3,34 @@ import path from 'node:path';
 
 import { PROJECT_DIRECTORY } from '../../dev/devServerProcess';
 import { test as previewTest } from './preview';
+import { setTextScale } from './textScale';
 
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 
-const DEFAULT_VARIANT = { name: 'en-390', language: 'en', phone: LARGE_PHONE, isDark: false };
-const VARIANTS = [
+const LARGE_TEXT_SCALE = 1.3;
+
+interface Variant {
+  name: string;
+  language: string;
+  phone: typeof LARGE_PHONE;
+  isDark?: boolean;
+  textScale?: number;
+}
+
+const DEFAULT_VARIANT: Variant = { name: 'en-390', language: 'en', phone: LARGE_PHONE };
+const VARIANTS: Variant[] = [
   DEFAULT_VARIANT,
-  { name: 'am-390', language: 'am', phone: LARGE_PHONE, isDark: false },
+  { name: 'am-390', language: 'am', phone: LARGE_PHONE },
   { name: 'en-390-dark', language: 'en', phone: LARGE_PHONE, isDark: true },
-  { name: 'en-320', language: 'en', phone: SMALL_PHONE, isDark: false },
-  { name: 'am-320', language: 'am', phone: SMALL_PHONE, isDark: false },
+  { name: 'en-320', language: 'en', phone: SMALL_PHONE },
+  { name: 'en-320-large', language: 'en', phone: SMALL_PHONE, textScale: LARGE_TEXT_SCALE },
+  { name: 'am-320', language: 'am', phone: SMALL_PHONE },
+  { name: 'am-320-large', language: 'am', phone: SMALL_PHONE, textScale: LARGE_TEXT_SCALE },
 ];
 
 const VARIANT_FILTER = new RegExp(process.env.VARIANTS ?? '');
 const LAYOUT_DELAY_MS = 400;
-
-type Variant = typeof DEFAULT_VARIANT;
 
 interface CaptureOptions {
   /** Scrolls every list to its end first. */
@@ -77,12 +88,18 @@ export const test = previewTest.extend<ScreenshotFixtures>({
     const outputDirectory = path.join(PROJECT_DIRECTORY, 'screenshots', feature);
     const devTools = await page.context().newCDPSession(page);
 
-    async function applyVariant({ language, phone, isDark }: Variant): Promise<void> {
+    async function applyVariant(variant: Variant): Promise<void> {
+      const { language, phone, isDark = false, textScale } = variant;
+      await setTextScale(page, 1);
       await page.setViewportSize({ width: phone.width, height: phone.height });
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
       await setColorScheme(page, isDark);
       await page.evaluate((code) => window.zur?.changeLanguage(code), language);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
+      if (textScale) {
+        await setTextScale(page, textScale);
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
+      }
     }
 
     await page.addInitScript(shareMediaQueryLists);
