@@ -124,6 +124,15 @@ impl TestApp {
         self.run_jobs().await;
     }
 
+    /// Injects a fault or a state that the API cannot produce.
+    pub async fn execute_sql(&self, sql: &'static str) -> zur::errors::Result<()> {
+        let database = &self.state.database;
+        let write = database.run_write_transaction(async move |connection| {
+            Ok(sqlx::raw_sql(sql).execute(connection).await?)
+        });
+        write.await.map(drop)
+    }
+
     /// Ends every money test.
     pub async fn assert_ledger_is_clean(&self) {
         let violations = audit_ledger(&self.state.database.readers).await.unwrap();

@@ -93,15 +93,9 @@ async fn backup_overwrites_no_file() {
 async fn audit_fails_on_a_violation() {
     let app = TestApp::spawn().await;
     app.create_member_with_dues(39).await;
-    let corruption = app
-        .state
-        .database
-        .run_write_transaction(async |connection| {
-            Ok(sqlx::query("UPDATE dues SET paid_amount = 1")
-                .execute(connection)
-                .await?)
-        });
-    corruption.await.unwrap();
+    app.execute_sql("UPDATE dues SET paid_amount = 1")
+        .await
+        .unwrap();
 
     expect_command_failure(&app.state.settings.data_directory, &["audit"], "violations").await;
 }

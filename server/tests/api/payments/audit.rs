@@ -17,12 +17,10 @@ async fn list_violated_invariants(corrupting_sql: &'static str) -> Vec<u8> {
         .await;
     scenario.app.assert_ledger_is_clean().await;
 
-    let database = &scenario.app.state.database;
-    let corruption = database.run_write_transaction(async move |connection| {
-        Ok(sqlx::raw_sql(corrupting_sql).execute(connection).await?)
-    });
-    corruption.await.unwrap();
-    let violations = audit_ledger(&database.readers).await.unwrap();
+    scenario.app.execute_sql(corrupting_sql).await.unwrap();
+    let violations = audit_ledger(&scenario.app.state.database.readers)
+        .await
+        .unwrap();
     let invariants = violations.iter().map(|violation| violation.invariant);
     BTreeSet::from_iter(invariants).into_iter().collect()
 }

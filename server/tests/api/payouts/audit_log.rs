@@ -52,11 +52,7 @@ async fn database_refuses_to_change_or_delete_an_entry() {
     round.hold_payout().await.expect_success();
 
     for statement in ["UPDATE audit_log SET note = ''", "DELETE FROM audit_log"] {
-        let database = &round.app.state.database;
-        let write = database.run_write_transaction(async move |connection| {
-            Ok(sqlx::query(statement).execute(connection).await?)
-        });
-        let error = write.await.unwrap_err();
+        let error = round.app.execute_sql(statement).await.unwrap_err();
         assert!(error.to_string().contains("append-only"), "{error}");
     }
 }

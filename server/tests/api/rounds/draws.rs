@@ -165,7 +165,11 @@ async fn every_share_wins_once_when_two_draw_jobs_overlap() {
 async fn failing_round_blocks_no_other_group() {
     let setup = TwoShareGroup::create().await;
     let (member, other_group, other_rounds) = create_daily_group(&setup.app, 2).await;
-    execute_sql(&setup.app, FAIL_FIRST_WEEKLY_ROUND).await;
+    setup
+        .app
+        .execute_sql(FAIL_FIRST_WEEKLY_ROUND)
+        .await
+        .unwrap();
 
     run_jobs_at_draw_time(&setup.app, &other_rounds[1]).await;
 
@@ -177,11 +181,19 @@ async fn failing_round_blocks_no_other_group() {
 #[tokio::test]
 async fn later_rounds_wait_until_the_failing_round_is_drawn() {
     let setup = TwoShareGroup::create().await;
-    execute_sql(&setup.app, FAIL_FIRST_WEEKLY_ROUND).await;
+    setup
+        .app
+        .execute_sql(FAIL_FIRST_WEEKLY_ROUND)
+        .await
+        .unwrap();
     run_jobs_at_draw_time(&setup.app, &setup.rounds[1]).await;
     assert_eq!(count_distinct_winners(&setup.member, &setup.group).await, 0);
 
-    execute_sql(&setup.app, "DROP TRIGGER fail_payout").await;
+    setup
+        .app
+        .execute_sql("DROP TRIGGER fail_payout")
+        .await
+        .unwrap();
     setup.app.run_jobs().await;
 
     assert_eq!(count_distinct_winners(&setup.member, &setup.group).await, 2);
@@ -194,14 +206,6 @@ const FAIL_FIRST_WEEKLY_ROUND: &str = "
     WHEN (SELECT cycle = 'weekly' AND number = 1
           FROM rounds JOIN groups ON groups.id = rounds.group_id WHERE rounds.id = NEW.round_id)
     BEGIN SELECT RAISE(ABORT, 'injected failure'); END";
-
-async fn execute_sql(app: &TestApp, sql: &'static str) {
-    let database = &app.state.database;
-    let write = database.run_write_transaction(async move |connection| {
-        Ok(sqlx::query(sql).execute(connection).await?)
-    });
-    write.await.unwrap();
-}
 
 /// Returns the organizer, the group and its rounds. Each member holds up to 20 shares.
 async fn create_daily_group(app: &TestApp, share_count: u32) -> (Member, Value, Vec<Value>) {
