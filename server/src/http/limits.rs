@@ -5,6 +5,7 @@ use std::num::NonZeroU32;
 use std::sync::atomic::{AtomicU64, Ordering};
 use std::time::Duration;
 
+use actix_web::HttpRequest;
 use actix_web::body::{BoxBody, MessageBody};
 use actix_web::dev::{ServiceRequest, ServiceResponse};
 use actix_web::http::Method;
@@ -91,11 +92,18 @@ impl RequestLimiter {
         // The path as the router sees it, so that percent-encoding selects no other limiter.
         let limiter = match request.match_info().as_str() {
             "/auth/request-code" | "/auth/verify" => &self.sign_in,
-            path if path.starts_with("/join-codes/") => &self.join_codes,
             // The provider sends all members' confirmations from few addresses, and may not retry.
             "/webhooks/payments" => return Ok(()),
             _ => &self.general,
         };
+        self.count_request(limiter, request.request())
+    }
+
+    fn count_request(
+        &self,
+        limiter: &DefaultKeyedRateLimiter<IpAddr>,
+        request: &HttpRequest,
+    ) -> Result<(), RequestError> {
         let key = match self.get_client_address(request) {
             IpAddr::V6(address) => Ipv6Addr::from_bits(address.to_bits() & IPV6_PREFIX_MASK).into(),
             address => address,
@@ -109,7 +117,7 @@ impl RequestLimiter {
     }
 
     /// A proxy appends its peer to `X-Forwarded-For`. Earlier entries are the client's own claims.
-    fn get_client_address(&self, request: &ServiceRequest) -> IpAddr {
+    fn get_client_address(&self, request: &HttpRequest) -> IpAddr {
         let peer = request.peer_addr().expect("the listener is not TCP");
         let peer_address = peer.ip().to_canonical();
         if !self.limits.trusted_proxies.contains(&peer_address) {
@@ -142,6 +150,13 @@ impl RequestLimiter {
         request.set_payload(body.into());
         Ok(())
     }
+}
+
+/// Counts an attempt with a join code. Each route that takes one calls this before checking it, so
+/// that no route is a faster way to guess.
+pub fn check_join_code_rate(request: &HttpRequest) -> Result<(), RequestError> {
+    let limiter: &Data<RequestLimiter> = request.app_data().expect("the app has no RequestLimiter");
+    limiter.count_request(&limiter.join_codes, request)
 }
 
 pub(super) async fn enforce_limits(

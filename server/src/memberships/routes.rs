@@ -1,5 +1,5 @@
 use actix_web::web::{Json, Path, Query};
-use actix_web::{get, patch, post};
+use actix_web::{HttpRequest, get, patch, post};
 use serde::Deserialize;
 use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -10,6 +10,7 @@ use super::members::{self, Member};
 use super::queries::Membership;
 use super::service::{self, JoinRequest};
 use crate::errors::Result;
+use crate::http::limits::check_join_code_rate;
 use crate::http::{CurrentUser, Page, PageQuery, State};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -44,9 +45,13 @@ async fn list_members(
 async fn join_group(
     state: State,
     user: CurrentUser,
+    http_request: HttpRequest,
     id: Path<Uuid>,
     Json(request): Json<JoinRequest>,
 ) -> Result<Json<Membership>> {
+    if request.join_code.is_some() {
+        check_join_code_rate(&http_request)?;
+    }
     service::join_group(&state, user.id, *id, request)
         .await
         .map(Json)

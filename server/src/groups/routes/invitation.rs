@@ -1,11 +1,12 @@
 use actix_web::http::header::{CACHE_CONTROL, CONTENT_SECURITY_POLICY, ContentType};
 use actix_web::web::{self, Json, Path};
-use actix_web::{HttpResponse, get};
+use actix_web::{HttpRequest, HttpResponse, get};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::domain::JoinCode;
 use crate::errors::Result;
 use crate::groups::lookup::{self, GroupDetail};
+use crate::http::limits::check_join_code_rate;
 use crate::http::{CurrentUser, State};
 
 const PAGE_LAYOUT: &str = include_str!("../templates/layout.html");
@@ -26,8 +27,10 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 async fn get_group_by_join_code(
     state: State,
     user: CurrentUser,
+    http_request: HttpRequest,
     code: Path<String>,
 ) -> Result<Json<GroupDetail>> {
+    check_join_code_rate(&http_request)?;
     lookup::get_group_by_join_code(&state, user.id, &code)
         .await
         .map(Json)

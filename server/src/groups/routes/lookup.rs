@@ -1,5 +1,5 @@
-use actix_web::get;
 use actix_web::web::{Json, Path, Query};
+use actix_web::{HttpRequest, get};
 use chrono::NaiveDate;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
@@ -13,6 +13,7 @@ use crate::errors::Result;
 use crate::groups::list_queries::DiscoverFilter;
 use crate::groups::lookup::{self, GroupDetail};
 use crate::groups::views::Group;
+use crate::http::limits::check_join_code_rate;
 use crate::http::{CurrentUser, Page, PageQuery, State};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
@@ -109,11 +110,13 @@ struct GroupQuery {
 async fn get_group(
     state: State,
     user: CurrentUser,
+    http_request: HttpRequest,
     id: Path<Uuid>,
     query: Query<GroupQuery>,
 ) -> Result<Json<GroupDetail>> {
     Ok(Json(match &query.join_code {
         Some(join_code) => {
+            check_join_code_rate(&http_request)?;
             lookup::get_invited_group_detail(&state, user.id, *id, join_code).await?
         }
         None => lookup::get_group_detail(&state, user.id, *id).await?,

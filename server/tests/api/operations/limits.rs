@@ -8,6 +8,7 @@ use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::TcpStream;
 use zur::http::limits::RequestLimits;
 
+use crate::groups::scenario::GroupScenario;
 use crate::helpers::{ApiClient, ApiResponse, TestApp, create_http_client, spawn_server};
 
 /// Serves the app's state on a second port, under `limits`.
@@ -59,18 +60,54 @@ async fn sign_in_has_its_own_rate_however_the_path_is_encoded() {
     assert_eq!(client.get("/health").await.status, 200);
 }
 
-#[tokio::test]
-async fn join_code_lookups_have_their_own_rate() {
-    let app = TestApp::spawn().await;
+/// Returns an outsider whose address has used its one join code attempt.
+async fn exhaust_join_code_rate(scenario: &GroupScenario) -> ApiClient {
     let limits = RequestLimits {
         join_code_lookups_per_minute: NonZeroU32::MIN,
         ..RequestLimits::default()
     };
-    let (client, _) = serve_with_limits(&app, limits);
-    client.get("/join-codes/AAAAAA").await;
+    let (client, _) = serve_with_limits(&scenario.app, limits);
+    let outsider = scenario.app.create_member("Hana Girma").await;
+    let access_token = outsider.get_access_token().await;
+    let client = client.with_tokens(&json!({ "accessToken": access_token, "refreshToken": "" }));
+    let first_attempt = client.get("/join-codes/AAAAAA").await;
+    first_attempt.expect_problem(404, "join_code_not_found");
+    client
+}
 
-    assert_eq!(client.get("/join-codes/BBBBBB").await.status, 429);
-    assert_eq!(client.get("/health").await.status, 200);
+#[tokio::test]
+async fn every_route_that_takes_a_join_code_shares_one_rate() {
+    let scenario = GroupScenario::create_private().await;
+    let client = exhaust_join_code_rate(&scenario).await;
+    let path = &scenario.path;
+    let join_request = json!({ "shares": 1, "termsVersion": 1, "joinCode": "BBBBBB" });
+
+    let responses = [
+        client.get("/join-codes/BBBBBB").await,
+        client.get(&format!("{path}?joinCode=BBBBBB")).await,
+        client
+            .post(&format!("{path}/memberships"), join_request)
+            .await,
+    ];
+
+    assert_eq!(responses.map(|response| response.status), [429; 3]);
+}
+
+#[tokio::test]
+async fn join_code_rate_does_not_limit_a_join_without_a_code() {
+    let scenario = GroupScenario::create_verified().await;
+    let client = exhaust_join_code_rate(&scenario).await;
+    let path = &scenario.path;
+    let join_request = json!({ "shares": 1, "termsVersion": 1 });
+
+    let responses = [
+        client.get(path).await,
+        client
+            .post(&format!("{path}/memberships"), join_request)
+            .await,
+    ];
+
+    assert_eq!(responses.map(|response| response.status), [200; 2]);
 }
 
 #[tokio::test]
@@ -130,6 +167,18 @@ async fn oversized_body_is_refused_with_the_limit() {
 
     let problem = response.expect_problem(413, "request_too_large");
     assert_eq!(problem["maximumByteCount"], 128 * 1024);
+}
+
+#[tokio::test]
+async fn page_size_outside_1_to_200_is_refused() {
+    let app = TestApp::spawn().await;
+    let member = app.create_member("Hana Girma").await;
+
+    for limit in [0, 201, u32::MAX] {
+        let response = member.get(&format!("/dues?limit={limit}")).await;
+
+        response.expect_problem(422, "value_out_of_range");
+    }
 }
 
 #[tokio::test]
