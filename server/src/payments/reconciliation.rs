@@ -1,5 +1,6 @@
 //! Asks the provider about unconfirmed payments, in case a webhook was lost, and expires them.
 
+use chrono::TimeDelta;
 use futures_util::{StreamExt, stream};
 
 use super::queries::{self, UnconfirmedPayment};
@@ -12,6 +13,7 @@ use crate::state::AppState;
 
 const BATCH_SIZE: u32 = 200;
 const MAX_CONCURRENT_CHECKS: usize = 16;
+const FAILED_CHECK_RETRY_DELAY: TimeDelta = TimeDelta::minutes(1);
 
 /// Checks every payment whose `next_check_at` has passed.
 pub async fn reconcile_payments(state: &AppState) -> Result<()> {
@@ -32,12 +34,34 @@ pub async fn reconcile_payments(state: &AppState) -> Result<()> {
     }
 }
 
+/// A check that fails is retried later, also past the check period. Left as it is, the payment would
+/// stay at the head of every batch.
 async fn reconcile_payment(
     state: &AppState,
     payment: UnconfirmedPayment,
     now: Timestamp,
 ) -> Result<()> {
-    let provider_status = fetch_provider_status(state, &payment).await;
+    let next_check_at = check_payment(state, &payment, now)
+        .await
+        .unwrap_or_else(|error| {
+            tracing::error!(payment_id = %payment.id, %error, "payment check failed");
+            Some(now + FAILED_CHECK_RETRY_DELAY)
+        });
+    state
+        .database
+        .run_write_transaction(async move |connection| {
+            Ok(queries::schedule_check(connection, payment.id, next_check_at).await?)
+        })
+        .await
+}
+
+/// Applies the provider's status and the expiry, and returns when to check again.
+async fn check_payment(
+    state: &AppState,
+    payment: &UnconfirmedPayment,
+    now: Timestamp,
+) -> Result<Option<Timestamp>> {
+    let provider_status = fetch_provider_status(state, payment).await;
     apply_provider_status(state, payment.id, provider_status).await?;
 
     let is_past_expiry = now >= get_expiry_time(payment.created_at);
@@ -46,16 +70,10 @@ async fn reconcile_payment(
     }
 
     // Without a checkout no money can have moved, so there is nothing to learn after the expiry.
-    let next_check_at = match payment.provider_ref {
+    Ok(match payment.provider_ref {
         None if is_past_expiry => None,
         _ => get_next_check_time(payment.created_at, now),
-    };
-    state
-        .database
-        .run_write_transaction(async move |connection| {
-            Ok(queries::schedule_check(connection, payment.id, next_check_at).await?)
-        })
-        .await
+    })
 }
 
 /// An unusable answer counts as pending: the payment still expires, and a later check can confirm it.

@@ -193,3 +193,42 @@ async fn payment_without_a_checkout_expires_without_a_status_query() {
     assert_eq!(scenario.app.provider.get_status_query_count(), 0);
     scenario.app.assert_ledger_is_clean().await;
 }
+
+const FAIL_RECEIPTS: &str = "
+    CREATE TRIGGER fail_receipt BEFORE INSERT ON receipts
+    BEGIN SELECT RAISE(ABORT, 'injected failure'); END";
+
+#[tokio::test]
+async fn payment_whose_settlement_fails_is_not_queried_on_every_run() {
+    let scenario = Scenario::create().await;
+    let payment = scenario.create_overdue_payment().await;
+    scenario.capture_payment(&payment, 50_000);
+    scenario.app.execute_sql(FAIL_RECEIPTS).await.unwrap();
+
+    for _ in 0..3 {
+        scenario.app.advance_time_and_run_jobs(SECOND * 10).await;
+    }
+
+    assert_eq!(scenario.app.provider.get_status_query_count(), 1);
+    scenario.app.assert_ledger_is_clean().await;
+}
+
+#[tokio::test]
+async fn settlement_that_fails_at_the_last_check_is_retried() {
+    let scenario = Scenario::create().await;
+    let app = &scenario.app;
+    let payment = scenario.create_overdue_payment().await;
+    scenario.capture_payment(&payment, 50_000);
+    app.execute_sql(FAIL_RECEIPTS).await.unwrap();
+    app.advance_time_and_run_jobs(PAYMENT_LIFETIME + CHECK_PERIOD)
+        .await;
+
+    app.execute_sql("DROP TRIGGER fail_receipt").await.unwrap();
+    app.advance_time_and_run_jobs(TimeDelta::minutes(1)).await;
+
+    assert_eq!(
+        scenario.reload_payment(&payment).await["status"],
+        "confirmed"
+    );
+    app.assert_ledger_is_clean().await;
+}
