@@ -58,30 +58,38 @@ pub async fn cancel_deletion(state: &AppState, user_id: Uuid) -> Result<Deletion
         .await
 }
 
-/// Erases each account whose cancellation period has ended and that nothing blocks.
+/// Erases each account whose cancellation period has ended and that nothing blocks. A failure is
+/// logged and left for the next run, and delays no other account.
 pub async fn erase_requested_accounts(state: &AppState) -> Result<()> {
     let requested_by = state.now() - CANCELLATION_PERIOD;
     for user_id in queries::list_erasure_candidates(&state.database.readers, requested_by).await? {
-        let is_erased = state
-            .database
-            .run_write_transaction(async move |connection| {
-                let is_erasable = queries::is_ready_for_erasure(connection, user_id, requested_by)
-                    .await?
-                    && queries::list_blockers(connection, user_id)
-                        .await?
-                        .is_empty();
-                if is_erasable {
-                    delete_payout_accounts(connection, user_id).await?;
-                    queries::anonymize_user(connection, user_id).await?;
-                }
-                Ok(is_erasable)
-            })
-            .await?;
-        if is_erased {
-            state.hub.close_user_sockets(user_id);
+        if let Err(error) = erase_account(state, user_id, requested_by).await {
+            tracing::error!(%user_id, %error, "account erasure failed");
         }
     }
     erase_files(state).await
+}
+
+async fn erase_account(state: &AppState, user_id: Uuid, requested_by: Timestamp) -> Result<()> {
+    let is_erased = state
+        .database
+        .run_write_transaction(async move |connection| {
+            let is_erasable = queries::is_ready_for_erasure(connection, user_id, requested_by)
+                .await?
+                && queries::list_blockers(connection, user_id)
+                    .await?
+                    .is_empty();
+            if is_erasable {
+                delete_payout_accounts(connection, user_id).await?;
+                queries::anonymize_user(connection, user_id).await?;
+            }
+            Ok(is_erasable)
+        })
+        .await?;
+    if is_erased {
+        state.hub.close_user_sockets(user_id);
+    }
+    Ok(())
 }
 
 /// Removes erased users' documents, and the earlier versions of their rows that the WAL holds.
@@ -90,14 +98,18 @@ async fn erase_files(state: &AppState) -> Result<()> {
     if user_ids.is_empty() {
         return Ok(());
     }
-    for user_id in &user_ids {
-        delete_user_documents(state, *user_id).await?;
+    let mut finished_user_ids = Vec::new();
+    for user_id in user_ids {
+        match delete_user_documents(state, user_id).await {
+            Ok(()) => finished_user_ids.push(user_id),
+            Err(error) => tracing::error!("{error:#}"),
+        }
     }
     state.database.truncate_wal().await?;
     state
         .database
         .run_write_transaction(async move |connection| {
-            Ok(queries::delete_pending_file_erasures(connection, &user_ids).await?)
+            Ok(queries::delete_pending_file_erasures(connection, &finished_user_ids).await?)
         })
         .await
 }

@@ -99,6 +99,27 @@ async fn erasure_deletes_stored_documents() {
 }
 
 #[tokio::test]
+async fn documents_that_cannot_be_deleted_delay_no_other_erasure() {
+    let app = TestApp::spawn().await;
+    let blocked_member = app.create_member("Bekele").await;
+    app.clock.advance_time(TimeDelta::seconds(1));
+    let (member, _) = create_member_with_history(&app).await;
+    let documents_directory = app.state.settings.data_directory.join("documents");
+    // A file in place of the member's directory makes its deletion fail.
+    let blocked_path = documents_directory.join(blocked_member.id.to_string());
+    std::fs::write(&blocked_path, "").unwrap();
+    blocked_member
+        .post_empty(DELETION_PATH)
+        .await
+        .expect_success();
+
+    erase_account(&app, &member).await;
+
+    assert_eq!(list_files(&documents_directory), [blocked_path]);
+    assert_eq!(find_stored_texts(&app, &[NAME.to_owned()]), "");
+}
+
+#[tokio::test]
 async fn erasure_keeps_the_ledger_and_other_members_timelines_whole() {
     let app = TestApp::spawn().await;
     let (member, other_member) = create_member_with_history(&app).await;
@@ -180,4 +201,21 @@ async fn erasure_waits_for_a_refund_that_arose_after_the_request() {
     app.transfer_all_payouts().await;
     app.run_jobs().await;
     assert_eq!(member.get("/me").await.status, 401);
+}
+
+#[tokio::test]
+async fn confirmation_after_the_erasure_is_credited() {
+    let app = TestApp::spawn().await;
+    let member = create_debtor_awaiting_erasure(&app).await;
+    let payment = member.create_payment(json!({ "amount": 50_000 })).await;
+    app.advance_time_and_run_jobs(TimeDelta::days(4)).await;
+    assert_eq!(member.get("/me").await.status, 401);
+
+    let provider_ref = get_string(&payment, "providerRef");
+    app.provider.confirm_payment(&provider_ref).await.unwrap();
+
+    let allocated_amount = sqlx::query_scalar::<_, i64>("SELECT sum(amount) FROM allocations")
+        .fetch_one(&app.state.database.readers);
+    assert_eq!(allocated_amount.await.unwrap(), 50_000);
+    app.assert_ledger_is_clean().await;
 }
