@@ -92,6 +92,7 @@ pub async fn refresh_session(state: &AppState, refresh_token: &str) -> Result<To
             let is_retry = session.last_used_token_hash.as_ref() == Some(&token_hash);
             let is_successor = session.last_used_token_hash == session.parent_token_hash;
             if !is_retry && !is_successor {
+                queries::delete_session(connection, session.user_id, session.id).await?;
                 return Ok((session, None));
             }
             queries::record_token_use(connection, session.id, &token_hash, now).await?;
@@ -103,7 +104,7 @@ pub async fn refresh_session(state: &AppState, refresh_token: &str) -> Result<To
         .await?;
 
     let Some(refresh_token) = next_token else {
-        revoke_session(state, session.user_id, session.id).await?;
+        state.hub.close_session_sockets(session.id);
         return Err(RequestError::Unauthenticated.into());
     };
     let access_token = state
