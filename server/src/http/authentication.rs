@@ -82,5 +82,6 @@ pub(super) async fn identify_user(
 
 pub fn get_bearer_token(request: &HttpRequest) -> Option<&str> {
     let value = request.headers().get(AUTHORIZATION)?;
-    value.to_str().ok()?.strip_prefix("Bearer ")
+    let (scheme, token) = value.to_str().ok()?.split_once(' ')?;
+    scheme.eq_ignore_ascii_case("Bearer").then_some(token)
 }

@@ -103,3 +103,14 @@ async fn refresh_token_is_not_an_access_token() {
 
     response.expect_problem(401, "unauthenticated");
 }
+
+#[tokio::test]
+async fn bearer_scheme_is_case_insensitive() {
+    let app = TestApp::spawn().await;
+    let access_token = get_string(&sign_in_with_code(&app).await, "accessToken");
+    let request = app.anonymous.build_request(Method::GET, "/me").await;
+
+    let request = request.header("Authorization", format!("bearer {access_token}"));
+
+    ApiResponse::fetch(request).await.expect_success();
+}
