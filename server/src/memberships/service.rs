@@ -110,7 +110,12 @@ pub async fn change_share_count(
             };
             queries::save_membership(connection, &membership).await?;
 
-            if is_request && membership.requested_shares != previous.requested_shares {
+            let has_new_request = if is_active {
+                is_request && membership.requested_shares != previous.requested_shares
+            } else {
+                share_count > previous.shares
+            };
+            if has_new_request {
                 let event = GroupEvent::JoinRequested;
                 notify_organizer(connection, &mut context, &group, event).await?;
             } else if is_active && !is_organizer && membership.shares != previous.shares {

@@ -104,6 +104,17 @@ async fn pending_user_can_change_the_count_that_they_ask_for() {
 }
 
 #[tokio::test]
+async fn organizer_is_notified_when_a_pending_request_asks_for_more() {
+    let scenario = GroupScenario::create_private().await;
+    let (user, request) = scenario.add_user(1).await;
+
+    user.patch_share_count(&request, 3).await.expect_success();
+
+    let events = scenario.list_events(&scenario.organizer).await;
+    assert_eq!(events, ["joinRequested", "joinRequested"]);
+}
+
+#[tokio::test]
 async fn organizer_needs_no_approval_for_more_shares() {
     let scenario = GroupScenario::create_private().await;
 
