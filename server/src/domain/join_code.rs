@@ -4,7 +4,7 @@ use rand::{CryptoRng, RngExt};
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::text::normalize_line;
+use super::text::remove_separators;
 
 /// Digits and capital letters without the look-alikes 0, O, 1, I and L.
 const ALPHABET: &[u8] = b"23456789ABCDEFGHJKMNPQRSTUVWXYZ";
@@ -22,14 +22,9 @@ impl JoinCode {
         Self(characters.collect())
     }
 
-    /// Ignores case, spaces and hyphens, including the dashes that keyboards substitute for them.
+    /// Ignores case, spaces and hyphens.
     pub fn parse(input: &str) -> Option<Self> {
-        let code = normalize_line(input)
-            .replace(
-                [' ', '-', '\u{2010}', '\u{2011}', '\u{2013}', '\u{2014}'],
-                "",
-            )
-            .to_ascii_uppercase();
+        let code = remove_separators(input).to_ascii_uppercase();
         let is_valid =
             code.len() == CODE_LENGTH && code.bytes().all(|byte| ALPHABET.contains(&byte));
         is_valid.then_some(Self(code))

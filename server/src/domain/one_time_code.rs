@@ -5,6 +5,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::Timestamp;
+use super::text::remove_separators;
 
 pub const CODE_LENGTH: usize = 6;
 pub const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(5);
@@ -43,7 +44,7 @@ pub enum OneTimeCodeError {
 
 /// Drops the spaces and hyphens of a typed or pasted code.
 pub fn parse_code(input: &str) -> Result<String, OneTimeCodeError> {
-    let code = super::text::normalize_line(input).replace([' ', '-'], "");
+    let code = remove_separators(input);
     if code.len() != CODE_LENGTH || !code.bytes().all(|byte| byte.is_ascii_digit()) {
         return Err(OneTimeCodeError::CodeInvalid);
     }
@@ -90,7 +91,7 @@ impl CodeState {
             let retry_at = self.request_window_started_at + REQUEST_WINDOW;
             return Err(OneTimeCodeError::TooManyCodeRequests {
                 retry_at,
-                retry_after_seconds: count_seconds_until(retry_at, now),
+                retry_after_seconds: now.count_seconds_until(retry_at),
             });
         }
         self.request_count += 1;
@@ -145,7 +146,7 @@ impl CodeState {
         match self.unlock_at {
             Some(unlock_at) => Err(OneTimeCodeError::PhoneLocked {
                 unlock_at,
-                retry_after_seconds: count_seconds_until(unlock_at, now),
+                retry_after_seconds: now.count_seconds_until(unlock_at),
             }),
             None => Ok(()),
         }
@@ -165,13 +166,6 @@ impl CodeState {
             self.window_attempt_count = 0;
         }
     }
-}
-
-fn count_seconds_until(deadline: Timestamp, now: Timestamp) -> u64 {
-    (deadline - now)
-        .num_milliseconds()
-        .unsigned_abs()
-        .div_ceil(1000)
 }
 
 #[cfg(test)]

@@ -3,7 +3,7 @@ use std::fmt;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::text::is_invisible_character;
+use super::text::remove_separators;
 
 const COUNTRY_CODE: &str = "251";
 const NATIONAL_DIGIT_COUNT: usize = 9;
@@ -33,7 +33,7 @@ pub enum PhoneError {
 impl PhoneNumber {
     /// Reads a number as people type or paste it: national or international, with any separators.
     pub fn parse(input: &str) -> Result<Self, PhoneError> {
-        let compact: String = input.chars().filter(|c| !is_separator(*c)).collect();
+        let compact = remove_separators(input).replace(['.', '(', ')'], "");
         let international = compact.strip_prefix('+').or(compact.strip_prefix("00"));
         let digits = international.unwrap_or(&compact);
         if !digits.bytes().all(|byte| byte.is_ascii_digit()) {
@@ -58,12 +58,6 @@ impl PhoneNumber {
     pub fn as_str(&self) -> &str {
         &self.0
     }
-}
-
-fn is_separator(character: char) -> bool {
-    character.is_whitespace()
-        || is_invisible_character(character)
-        || matches!(character, '-' | '\u{2010}'..='\u{2015}' | '.' | '(' | ')')
 }
 
 /// Omits the digits, so that a number cannot reach a log by accident.

@@ -51,8 +51,21 @@ pub fn normalize_line(input: &str) -> String {
     visible.split_whitespace().collect::<Vec<_>>().join(" ")
 }
 
+/// Drops the spaces and hyphens that people put in a code or a number, the dashes that keyboards
+/// substitute for them, and invisible characters.
+pub fn remove_separators(input: &str) -> String {
+    input.replace(
+        |character: char| {
+            character.is_whitespace()
+                || is_invisible_character(character)
+                || matches!(character, '-' | '\u{2010}'..='\u{2015}')
+        },
+        "",
+    )
+}
+
 /// Control characters, zero-width spaces and the direction marks that come with pasted text.
-pub(super) fn is_invisible_character(character: char) -> bool {
+fn is_invisible_character(character: char) -> bool {
     (character.is_control() && !character.is_whitespace())
         || matches!(
             character,

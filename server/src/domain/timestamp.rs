@@ -42,6 +42,14 @@ impl Timestamp {
         DateTime::from_timestamp_millis(self.0).expect("timestamp is outside chrono's range")
     }
 
+    /// Rounds up. `deadline` must not be earlier.
+    pub fn count_seconds_until(self, deadline: Self) -> u64 {
+        (deadline - self)
+            .num_milliseconds()
+            .unsigned_abs()
+            .div_ceil(1000)
+    }
+
     pub fn to_local_date(self, timezone: Timezone) -> NaiveDate {
         self.to_date_time().with_timezone(&timezone.0).date_naive()
     }
@@ -49,7 +57,8 @@ impl Timestamp {
 
 impl From<DateTime<Utc>> for Timestamp {
     fn from(date_time: DateTime<Utc>) -> Self {
-        Self(date_time.timestamp_millis())
+        // A leap second at the end of chrono's range would have no `DateTime` to convert back to.
+        Self(date_time.min(DateTime::<Utc>::MAX_UTC).timestamp_millis())
     }
 }
 
@@ -87,5 +96,16 @@ impl fmt::Display for Timestamp {
     fn fmt(&self, formatter: &mut fmt::Formatter<'_>) -> fmt::Result {
         // The Debug form of `DateTime<Utc>` is RFC 3339, as in JSON.
         write!(formatter, "{:?}", self.to_date_time())
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn leap_second_at_the_end_of_the_range_stays_representable() {
+        let timestamp: Timestamp = serde_json::from_str(r#""+262142-12-31T23:59:60Z""#).unwrap();
+        assert_eq!(timestamp.to_string(), "+262142-12-31T23:59:59.999Z");
     }
 }

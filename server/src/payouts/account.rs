@@ -12,7 +12,7 @@ use super::account_queries::{self, PayoutAccount};
 use crate::accounts::queries::get_user;
 use crate::auth::codes::consume_code;
 use crate::domain::notification::NotificationBody;
-use crate::domain::text::{normalize_line, parse_line};
+use crate::domain::text::{parse_line, remove_separators};
 use crate::domain::{PayoutAccountKind, PhoneNumber, Timestamp};
 use crate::errors::{PayoutError, Result};
 use crate::notifications::queries::insert_notifications;
@@ -52,7 +52,7 @@ pub fn parse_payout_account(
 }
 
 fn parse_bank_account_number(input: &str) -> Result<String, PayoutError> {
-    let digits = normalize_line(input).replace([' ', '-'], "");
+    let digits = remove_separators(input);
     if !digits.bytes().all(|byte| byte.is_ascii_digit())
         || !BANK_ACCOUNT_DIGIT_COUNT.contains(&digits.len())
     {

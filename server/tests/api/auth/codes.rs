@@ -175,3 +175,23 @@ async fn eleventh_code_request_in_an_hour_is_refused() {
         .await
         .expect_problem(429, "too_many_code_requests");
 }
+
+#[tokio::test]
+async fn code_with_a_keyboards_dash_signs_in() {
+    let app = TestApp::spawn().await;
+    let code = receive_code(&app).await;
+
+    let typed_code = format!("{} \u{2013} {}", &code[..3], &code[3..]);
+
+    verify_code(&app, &typed_code).await.expect_success();
+}
+
+#[tokio::test]
+async fn failed_sms_delivery_is_reported() {
+    let app = TestApp::spawn().await;
+    app.sms.set_failing(true);
+
+    let response = request_code(&app, PHONE).await;
+
+    response.expect_problem(503, "sms_unavailable");
+}
