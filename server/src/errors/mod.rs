@@ -85,6 +85,10 @@ impl ApiError {
             Self::Request(RequestError::RateLimited {
                 retry_after_seconds,
             })
+            | Self::Record(RecordError::TooManyStatements {
+                retry_after_seconds,
+                ..
+            })
             | Self::OneTimeCode(
                 OneTimeCodeError::PhoneLocked {
                     retry_after_seconds,

@@ -12,7 +12,10 @@ pub enum RecordError {
     StatementTooLarge { maximum_row_count: u32 },
     #[error("the user has requested {maximum_count} statements in the last 24 hours")]
     #[serde(rename_all = "camelCase")]
-    TooManyStatements { maximum_count: u32 },
+    TooManyStatements {
+        maximum_count: u32,
+        retry_after_seconds: u64,
+    },
 }
 
 impl RecordError {
@@ -21,7 +24,7 @@ impl RecordError {
             Self::DateRangeInvalid | Self::StatementTooLarge { .. } => {
                 StatusCode::UNPROCESSABLE_ENTITY
             }
-            Self::TooManyStatements { .. } => StatusCode::CONFLICT,
+            Self::TooManyStatements { .. } => StatusCode::TOO_MANY_REQUESTS,
         }
     }
 }

@@ -147,17 +147,18 @@ pub(super) async fn insert_statement(
     Ok(())
 }
 
-pub(super) async fn count_statements_since(
+/// Newest first.
+pub(super) async fn list_statement_times_since(
     connection: &mut SqliteConnection,
     user_id: Uuid,
     since: Timestamp,
-) -> sqlx::Result<u32> {
+) -> sqlx::Result<Vec<Timestamp>> {
     sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!: u32" FROM receipts
-           WHERE user_id = ? AND kind = 'statement' AND issued_at > ?"#,
+        "SELECT issued_at FROM receipts
+         WHERE user_id = ? AND kind = 'statement' AND issued_at > ? ORDER BY issued_at DESC",
         user_id,
         since
     )
-    .fetch_one(connection)
+    .fetch_all(connection)
     .await
 }

@@ -1,6 +1,7 @@
 //! A statement lists the confirmed ledger items of a period, one row per group and round.
 
 use chrono::TimeDelta;
+use sqlx::SqliteConnection;
 use uuid::Uuid;
 
 use super::queries;
@@ -13,7 +14,8 @@ use crate::ledger::service::{LedgerItem, list_items};
 use crate::state::AppState;
 
 const MAX_ROW_COUNT: u32 = 10_000;
-const MAX_STATEMENTS_PER_DAY: u32 = 50;
+const RATE_WINDOW: TimeDelta = TimeDelta::hours(24);
+const MAX_STATEMENTS_PER_WINDOW: u32 = 50;
 
 #[derive(Debug, Clone)]
 pub(super) struct StatementRow {
@@ -45,14 +47,7 @@ pub async fn issue_statement(
     state
         .database
         .run_write_transaction(async move |connection| {
-            let day_ago = context.now - TimeDelta::days(1);
-            let recent_count =
-                queries::count_statements_since(connection, user_id, day_ago).await?;
-            if recent_count >= MAX_STATEMENTS_PER_DAY {
-                let maximum_count = MAX_STATEMENTS_PER_DAY;
-                return Err(RecordError::TooManyStatements { maximum_count }.into());
-            }
-
+            check_statement_rate(connection, user_id, context.now).await?;
             let (statement_id, receipt_id) = (context.generate_id(), context.generate_id());
             let kind = ReceiptKind::Statement;
             queries::insert_statement(connection, statement_id, user_id, period).await?;
@@ -68,6 +63,23 @@ pub async fn issue_statement(
             Ok(receipt_id)
         })
         .await
+}
+
+async fn check_statement_rate(
+    connection: &mut SqliteConnection,
+    user_id: Uuid,
+    now: Timestamp,
+) -> Result<()> {
+    let issue_times =
+        queries::list_statement_times_since(connection, user_id, now - RATE_WINDOW).await?;
+    match issue_times.get(MAX_STATEMENTS_PER_WINDOW as usize - 1) {
+        Some(oldest_issued_at) => Err(RecordError::TooManyStatements {
+            maximum_count: MAX_STATEMENTS_PER_WINDOW,
+            retry_after_seconds: now.count_seconds_until(*oldest_issued_at + RATE_WINDOW),
+        }
+        .into()),
+        None => Ok(()),
+    }
 }
 
 /// The rows of `period` up to and including `issued_at`, oldest first.

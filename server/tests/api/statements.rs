@@ -129,18 +129,40 @@ async fn period_that_ends_before_it_starts_is_refused() {
     response.expect_problem(422, "date_range_invalid");
 }
 
-#[tokio::test]
-async fn statements_are_limited_to_50_in_24_hours() {
-    let app = TestApp::spawn().await;
+/// Issues a day's 50 statements, and moves the clock one hour on.
+async fn create_member_at_statement_limit(app: &TestApp) -> Member {
     let member = app.create_member("Selam Tesfaye").await;
-    let post = async || post_statement(&member, START_DATE, START_DATE).await;
     for _ in 0..50 {
-        post().await.expect_success();
+        post_statement(&member, START_DATE, START_DATE)
+            .await
+            .expect_success();
     }
+    app.clock.advance_time(TimeDelta::hours(1));
+    member
+}
 
-    post().await.expect_problem(409, "too_many_statements");
-    app.clock.advance_time(TimeDelta::days(1));
-    post().await.expect_success();
+#[tokio::test]
+async fn fifty_first_statement_in_24_hours_is_refused_with_retry_after() {
+    let app = TestApp::spawn().await;
+    let member = create_member_at_statement_limit(&app).await;
+
+    let response = post_statement(&member, START_DATE, START_DATE).await;
+
+    let expected_seconds = TimeDelta::hours(23).num_seconds().to_string();
+    assert_eq!(response.headers["retry-after"], expected_seconds);
+    response.expect_problem(429, "too_many_statements");
+}
+
+#[tokio::test]
+async fn statement_limit_ends_after_24_hours() {
+    let app = TestApp::spawn().await;
+    let member = create_member_at_statement_limit(&app).await;
+
+    app.clock.advance_time(TimeDelta::hours(23));
+
+    post_statement(&member, START_DATE, START_DATE)
+        .await
+        .expect_success();
 }
 
 #[tokio::test]
