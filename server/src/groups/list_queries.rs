@@ -7,7 +7,7 @@ use sqlx::types::Json;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use crate::domain::schedule::OVERDUE_DELAY;
+use crate::domain::due::get_due_now_cutoff;
 use crate::domain::search::fold_search_text;
 use crate::domain::{Cycle, Santim, Timestamp};
 
@@ -140,7 +140,7 @@ pub async fn list_next_draws(
     connection: &mut SqliteConnection,
     group_ids: &[Uuid],
 ) -> sqlx::Result<Vec<GroupNextDraw>> {
-    // The unary plus keeps SQLite off the index of winners, which holds every undrawn round.
+    // The unary plus keeps the planner off the platform-wide index of undrawn rounds.
     sqlx::query_as!(
         GroupNextDraw,
         r#"SELECT group_id, rounds.id AS round_id, number AS "round_number!", draw_at
@@ -191,7 +191,7 @@ pub async fn list_due_summaries(
            GROUP BY group_id"#,
         user_id,
         now,
-        now + OVERDUE_DELAY
+        get_due_now_cutoff(now)
     )
     .fetch_all(connection)
     .await

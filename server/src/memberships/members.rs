@@ -4,7 +4,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::queries::{self, MemberRow, Membership, ShareStanding};
+use super::queries::{self, MemberRow, Membership, ShareSummary};
 use crate::domain::{PhoneNumber, Santim};
 use crate::errors::Result;
 use crate::groups::access::{GroupRole, get_group, require_member};
@@ -47,7 +47,7 @@ pub async fn list_members(
     let rows =
         queries::list_member_rows(&mut snapshot, group_id, includes_pending, after, row_limit)
             .await?;
-    let shares = queries::list_share_standings(&mut snapshot, group_id, state.now()).await?;
+    let shares = queries::list_share_summaries(&mut snapshot, group_id, state.now()).await?;
     Ok(page_query
         .build_page(rows, |row| (row.status, row.joined_at, row.row_id))
         .map_items(|row| build_member(row, &group, &shares, user_id)))
@@ -56,7 +56,7 @@ pub async fn list_members(
 fn build_member(
     row: MemberRow,
     group: &GroupRecord,
-    group_shares: &[ShareStanding],
+    group_shares: &[ShareSummary],
     viewer_id: Uuid,
 ) -> Member {
     let is_organizer_viewing = viewer_id == group.organizer_id;

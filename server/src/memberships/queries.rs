@@ -217,7 +217,7 @@ pub async fn list_member_rows(
     .await
 }
 
-pub struct ShareStanding {
+pub struct ShareSummary {
     pub user_id: Uuid,
     pub share_index: u32,
     pub won_round_number: Option<u32>,
@@ -225,13 +225,13 @@ pub struct ShareStanding {
 }
 
 /// Each share of a started group, in order.
-pub async fn list_share_standings(
+pub async fn list_share_summaries(
     connection: &mut SqliteConnection,
     group_id: Uuid,
     now: Timestamp,
-) -> sqlx::Result<Vec<ShareStanding>> {
+) -> sqlx::Result<Vec<ShareSummary>> {
     sqlx::query_as!(
-        ShareStanding,
+        ShareSummary,
         r#"SELECT user_id, share_index,
                   (SELECT number FROM rounds WHERE id = won_round_id) AS "won_round_number?: u32",
                   (SELECT coalesce(sum(amount - paid_amount), 0)

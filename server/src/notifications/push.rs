@@ -29,7 +29,8 @@ pub async fn set_push_token(state: &AppState, session_id: Uuid, token: PushToken
         .database
         .run_write_transaction(async move |connection| {
             push_queries::delete_push_tokens(connection, slice::from_ref(&token.value)).await?;
-            push_queries::update_push_token(connection, session_id, &token).await?;
+            push_queries::update_push_token(connection, session_id, &token.value, token.platform)
+                .await?;
             Ok(true)
         })
         .await

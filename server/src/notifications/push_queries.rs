@@ -4,7 +4,6 @@ use uuid::Uuid;
 
 use crate::domain::notification::NotificationBody;
 use crate::domain::{Language, PushPlatform, Timestamp};
-use crate::gateways::push::PushToken;
 
 pub struct QueuedPush {
     pub notification_sequence_number: i64,
@@ -102,12 +101,13 @@ pub async fn delete_push_tokens(
 pub async fn update_push_token(
     connection: &mut SqliteConnection,
     session_id: Uuid,
-    token: &PushToken,
+    token: &str,
+    platform: PushPlatform,
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE sessions SET push_token = ?, push_platform = ? WHERE id = ?",
-        token.value,
-        token.platform,
+        token,
+        platform,
         session_id
     )
     .execute(connection)

@@ -1,4 +1,3 @@
-use chrono::NaiveDate;
 use serde::Serialize;
 use sqlx::SqliteConnection;
 use sqlx::types::Json;
@@ -145,31 +144,6 @@ pub async fn list_member_payout_ids(
         user_id,
         before_id,
         limit
-    )
-    .fetch_all(connection)
-    .await
-}
-
-/// What a payout settled of the winner's overdue dues for one round.
-#[derive(Debug, Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct PayoutDeduction {
-    pub round_number: u32,
-    pub due_date: NaiveDate,
-    pub amount: Santim,
-}
-
-pub async fn list_deductions(
-    connection: &mut SqliteConnection,
-    payout_id: Uuid,
-) -> sqlx::Result<Vec<PayoutDeduction>> {
-    sqlx::query_as!(
-        PayoutDeduction,
-        r#"SELECT round_number AS "round_number!", due_date AS "due_date!",
-                  sum(deductions.amount) AS "amount!: Santim"
-           FROM deductions JOIN dues ON dues.id = due_id
-           WHERE payout_id = ? GROUP BY round_number ORDER BY round_number"#,
-        payout_id
     )
     .fetch_all(connection)
     .await

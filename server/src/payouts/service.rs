@@ -1,5 +1,6 @@
 //! A member's own payouts and refunds.
 
+use chrono::NaiveDate;
 use serde::Serialize;
 use sqlx::SqliteConnection;
 use utoipa::ToSchema;
@@ -7,10 +8,11 @@ use uuid::Uuid;
 
 use super::account::load_current_account;
 use super::account_queries::{PayoutAccount, get_payout_account};
-use super::queries::{self, Payout, PayoutDeduction};
-use crate::domain::{PayoutStatus, Timestamp};
+use super::queries::{self, Payout};
+use crate::domain::{PayoutStatus, Santim, Timestamp};
 use crate::errors::{RequestError, Result};
 use crate::http::{Page, PageQuery};
+use crate::ledger::lines::list_deduction_lines;
 use crate::state::AppState;
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -24,6 +26,15 @@ pub struct PayoutDetail {
     /// Set while a recent change of account blocks the pending payout.
     #[schema(required)]
     pub unblock_at: Option<Timestamp>,
+}
+
+/// What a payout settled of the winner's overdue dues for one round.
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PayoutDeduction {
+    pub round_number: u32,
+    pub due_date: NaiveDate,
+    pub amount: Santim,
 }
 
 pub async fn list_payouts(
@@ -46,8 +57,14 @@ pub async fn get_payout(state: &AppState, user_id: Uuid, payout_id: Uuid) -> Res
         return Err(RequestError::NotFound.into());
     }
     let (destination, unblock_at) = load_destination(&mut snapshot, &payout, state.now()).await?;
+    let lines = list_deduction_lines(&mut *snapshot, payout.round_id.as_slice()).await?;
+    let deductions = lines.into_iter().map(|line| PayoutDeduction {
+        round_number: line.round_number,
+        due_date: line.due_date,
+        amount: line.amount,
+    });
     Ok(PayoutDetail {
-        deductions: queries::list_deductions(&mut snapshot, payout_id).await?,
+        deductions: deductions.collect(),
         payout,
         destination,
         unblock_at,

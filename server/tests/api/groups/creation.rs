@@ -164,6 +164,17 @@ async fn cancelling_declines_requests_and_notifies_everyone() {
 }
 
 #[tokio::test]
+async fn cancelled_group_cannot_start() {
+    let scenario = GroupScenario::create_private().await;
+    scenario.fill_group().await;
+    scenario.post_action("cancel").await.expect_success();
+
+    let response = scenario.post_action("start").await;
+
+    response.expect_problem(409, "group_cancelled");
+}
+
+#[tokio::test]
 async fn fifty_first_unfinished_group_is_refused_until_one_ends() {
     let scenario = GroupScenario::create_private().await;
     for _ in 1..50 {

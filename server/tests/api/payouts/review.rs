@@ -193,6 +193,15 @@ async fn hold_blocks_claims_until_its_release() {
 }
 
 #[tokio::test]
+async fn release_requires_a_hold() {
+    let round = DrawnRound::create_funded().await;
+
+    let response = round.post_action("release", Value::Null).await;
+
+    response.expect_problem(409, "payout_not_held");
+}
+
+#[tokio::test]
 async fn hold_requires_a_reason() {
     let round = DrawnRound::create_funded().await;
 
