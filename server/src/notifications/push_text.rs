@@ -180,19 +180,19 @@ fn get_group_texts(event: GroupEvent) -> (&'static str, &'static str) {
     match event {
         Approved => ("Your group is verified and open.", "እቁብዎ ተረጋግጦ ክፍት ሆኗል።"),
         Rejected => ("Your group needs changes.", "እቁብዎ ማስተካከያ ያስፈልገዋል።"),
-        JoinRequested => ("A request awaits your answer.", "የእርስዎን መልስ የሚጠብቅ ጥያቄ አለ።"),
-        MemberJoined => ("A new member joined.", "አዲስ አባል ተቀላቅሏል።"),
-        MemberLeft => ("A member left.", "አንድ አባል ወጥቷል።"),
-        SharesChanged => ("A member changed their shares.", "አንድ አባል ድርሻውን ቀይሯል።"),
+        JoinRequested => ("A request is waiting for you.", "የእርስዎን መልስ የሚጠብቅ ጥያቄ አለ።"),
+        MemberJoined => ("A new member joined.", "አዲስ አባል ተቀላቅለዋል።"),
+        MemberLeft => ("A member left.", "አንድ አባል ወጥተዋል።"),
+        SharesChanged => ("A member changed their shares.", "አንድ አባል ድርሻቸውን ቀይረዋል።"),
         Filled => ("All shares are taken.", "ሁሉም ድርሻዎች ተይዘዋል።"),
         RequestApproved => ("Your request was approved.", "ጥያቄዎ ተቀባይነት አግኝቷል።"),
         RequestDeclined => ("Your request was declined.", "ጥያቄዎ ተቀባይነት አላገኘም።"),
-        MemberRemoved => ("The organizer removed you.", "ሰብሳቢው ከእቁቡ አስወጥቶዎታል።"),
-        TermsChanged => ("Please review the new terms.", "እባክዎ አዲሱን ውል ይመልከቱ።"),
-        StartPostponed => ("The start was postponed.", "የመጀመሪያው ቀን ተራዝሟል።"),
+        MemberRemoved => ("The organizer removed you.", "ሰብሳቢው ከእቁቡ አስወጥተውዎታል።"),
+        TermsChanged => ("Please read the new terms.", "እባክዎ አዲሱን ውል ያንብቡ።"),
+        StartPostponed => ("The start was postponed.", "የሚጀመርበት ቀን ተራዝሟል።"),
         Started => ("Your equb has started.", "እቁብዎ ተጀምሯል።"),
         Cancelled => ("The group was cancelled.", "እቁቡ ተሰርዟል።"),
-        Completed => ("Every share has had its turn.", "ሁሉም ድርሻዎች ዕጣ ደርሷቸዋል።"),
+        Completed => ("Every share has had its turn.", "ለሁሉም ድርሻዎች ዕጣ ወጥቷል።"),
     }
 }
 
