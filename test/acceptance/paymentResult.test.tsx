@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { getDashboard } from '@/api/generated/sdk.gen';
 import type { PaymentAttempt } from '@/platform/paymentAttempt';
@@ -9,7 +10,7 @@ import { payAllAtOnce, waitForCheckout } from '../support/checkout';
 import { createConfirmedPayment, createMemberWithDues, listBalances } from '../support/dues';
 import type { Member } from '../support/members';
 import { renderApp, restartApp, setUpDevServer } from '../support/renderApp';
-import { pressButton } from '../support/screens';
+import { pressButton, pressButtonTwice } from '../support/screens';
 
 const server = setUpDevServer();
 const INITIAL_BALANCES = [50_000, 30_000, 50_000, 30_000];
@@ -72,6 +73,17 @@ it('closes the checkout and signals success on confirmation', async () => {
   expect(device.haptics.notifySuccess).toHaveBeenCalledTimes(1);
 });
 
+it('announces the outcome to screen readers', async () => {
+  const device = await renderApp(server, { member: await createMemberWithDues(server) });
+  await server.confirmPayment(await payAllAtOnce(device));
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Payment confirmed · 800 birr',
+    ),
+  );
+});
+
 it("shares the confirmed payment's receipt", async () => {
   const device = await renderApp(server, { member: await createMemberWithDues(server) });
   await server.confirmPayment(await payAllAtOnce(device));
@@ -126,11 +138,7 @@ it('creates one payment for a double tap', async () => {
   const device = await renderApp(server, { member: await createMemberWithDues(server) });
   const createUuid = jest.spyOn(device.crypto, 'createUuid');
   await pressButton('Pay all at once');
-  const button = await screen.findByRole('button', { name: 'Pay 800 birr', disabled: false });
-  act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await pressButtonTwice('Pay 800 birr');
   await waitForCheckout(device);
 
   expect(createUuid).toHaveBeenCalledTimes(1);

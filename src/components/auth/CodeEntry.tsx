@@ -13,6 +13,7 @@ import {
   Text,
 } from '@/components/ui';
 import type { CodeEntryState } from '@/hooks/auth/useCodeEntry';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useServerClock } from '@/hooks/useServerClock';
 import { useAdapters } from '@/platform/AdaptersContext';
@@ -84,6 +85,8 @@ function ResendButton({ entry }: { entry: CodeEntryState }): ReactElement {
 
 function LockoutCard({ unlockAt }: { unlockAt: string }): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(t('auth.code.lockedTitle'));
+
   return (
     <Card>
       <Stack gap="sm" align="center">

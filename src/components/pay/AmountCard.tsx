@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 
 import type { GroupBalance } from '@/api/generated/types.gen';
 import { Card, Chip, Row, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { brandColors, createStyles, fontFamilies, spacing, useTheme } from '@/theme';
 import { formatAmount } from '@/utils/money';
 
@@ -31,6 +32,7 @@ export function AmountCard({ text, onChangeText, balances, error }: AmountCardPr
   const { t } = useTranslation();
   const styles = useStyles();
   const { foreground } = useTheme();
+  useAnnouncement(error);
   const placeholder = formatAmount(0);
   const digitStyle = [
     styles.digits,
@@ -80,7 +82,7 @@ export function AmountCard({ text, onChangeText, balances, error }: AmountCardPr
         </Text>
       </Row>
       {error !== null && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger" align="center">
+        <Text role="alert" variant="caption" color="danger" align="center">
           {error}
         </Text>
       )}

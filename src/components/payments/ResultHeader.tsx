@@ -4,8 +4,11 @@ import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
 
 import type { Payment } from '@/api/generated/types.gen';
 import { Amount, Header, Icon, Stack, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { brandColors, spacing } from '@/theme';
+import { formatMoney } from '@/utils/money';
+import { joinDetails } from '@/utils/text';
 
 /** `unopened` is an initiated payment for which the provider opened no checkout. */
 export type ResultState = 'waiting' | 'unopened' | 'confirmed' | 'failed' | 'expired';
@@ -33,7 +36,8 @@ function OutcomeMark({ state }: { state: keyof typeof MARKS }): ReactElement {
     return () => animation.stop();
   }, [scale]);
 
-  const transform = isMotionReduced ? undefined : [{ scale }];
+  // Not undefined: React Native throws in development when a transform changes to that.
+  const transform = [{ scale: isMotionReduced ? 1 : scale }];
   return (
     <Animated.View style={[styles.mark, { backgroundColor, transform }]}>
       <Icon name={icon} size={40} color={color} />
@@ -44,6 +48,9 @@ function OutcomeMark({ state }: { state: keyof typeof MARKS }): ReactElement {
 export function ResultHeader({ payment }: { payment: Payment }): ReactElement {
   const { t } = useTranslation();
   const state = getResultState(payment);
+  const title = t(`pay.result.${state}.title`);
+  const amount = payment.capturedAmount ?? payment.amount;
+  useAnnouncement(joinDetails(title, formatMoney(t, amount)));
 
   return (
     <Header>
@@ -55,15 +62,10 @@ export function ResultHeader({ payment }: { payment: Payment }): ReactElement {
             <OutcomeMark key={state} state={state} />
           )}
         </View>
-        <Text role="heading" aria-live="polite" variant="heading" color="onBrand" align="center">
-          {t(`pay.result.${state}.title`)}
+        <Text role="heading" variant="heading" color="onBrand" align="center">
+          {title}
         </Text>
-        <Amount
-          santim={payment.capturedAmount ?? payment.amount}
-          variant="display"
-          color="onBrand"
-          align="center"
-        />
+        <Amount santim={amount} variant="display" color="onBrand" align="center" />
       </Stack>
     </Header>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { Keyboard } from 'react-native';
 
 import { isApiError } from '@/api/ApiError';
@@ -7,12 +7,14 @@ import { createPayment } from '@/api/generated/sdk.gen';
 import type { Payment, PaymentRequest } from '@/api/generated/types.gen';
 import { queryKeys } from '@/api/queryKeys';
 import { useApiClient } from '@/hooks/useApiClient';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import type { Adapters } from '@/platform/adapters';
 import { useAdapters } from '@/platform/AdaptersContext';
 import { loadPaymentAttempt, savePaymentAttempt } from '@/platform/paymentAttempt';
 
 import { invalidateBalances } from './invalidateBalances';
 
+/** Shared by every Pay button, so that one payment is created at a time. */
 const MUTATION_KEY = ['createPayment'];
 /** After this long, a replay could only return an expired payment. */
 const KEY_REUSE_PERIOD_MS = 30 * 60_000;
@@ -56,7 +58,7 @@ export function useCheckout({ onCreated, onFailed }: CheckoutCallbacks): Checkou
   const navigation = useNavigation();
   const queryClient = useQueryClient();
 
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error } = useExclusiveMutation({
     mutationKey: MUTATION_KEY,
     async mutationFn(body: PaymentRequest): Promise<Payment> {
       const headers = { 'Idempotency-Key': await reserveIdempotencyKey(adapters, body) };
@@ -80,8 +82,6 @@ export function useCheckout({ onCreated, onFailed }: CheckoutCallbacks): Checkou
   });
 
   function startPayment(request: PaymentRequest): void {
-    // A second tap can arrive before `isPending` has disabled the button.
-    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0) return;
     Keyboard.dismiss();
     mutate(request);
   }
