@@ -16,8 +16,6 @@ const server = setUpDevServer();
 
 let organizer: Member;
 
-beforeAll(() => server.setClock('2090-01-10T06:00:00Z'));
-
 beforeEach(async () => {
   organizer = await createMember(server, 'Almaz Bekele');
 });

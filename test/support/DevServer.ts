@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { spawnDevServer, stopProcess } from '../../dev/devServerProcess';
 
-export interface DevServerOptions {
+interface DevServerOptions {
   hasDemoData?: boolean;
 }
 

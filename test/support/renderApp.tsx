@@ -5,8 +5,11 @@ import { i18n, type Language } from '@/i18n';
 import { LANGUAGE_KEY, REFRESH_TOKEN_KEY, USER_ID_KEY } from '@/platform/storageKeys';
 
 import { FakeDevice } from '../fakes/FakeDevice';
-import { DevServer, type DevServerOptions } from './DevServer';
+import { DevServer } from './DevServer';
 import { createSession } from './members';
+
+/** 09:00 in Addis Ababa. It is far ahead because the server's clock only moves forward. */
+const INITIAL_SERVER_TIME = '2090-01-10T06:00:00Z';
 
 interface RenderAppOptions {
   /** Starts the app signed in to this account. */
@@ -15,10 +18,13 @@ interface RenderAppOptions {
   language?: Language;
 }
 
-/** Runs one server for the tests of the calling file. They share its clock. */
-export function setUpDevServer(options?: DevServerOptions): DevServer {
-  const server = new DevServer(options);
-  beforeAll(() => server.start());
+/** Runs one server for the tests of the calling file. They share its clock, whose start is fixed. */
+export function setUpDevServer(): DevServer {
+  const server = new DevServer();
+  beforeAll(async () => {
+    await server.start();
+    await server.setClock(INITIAL_SERVER_TIME);
+  });
   afterAll(() => server.dispose());
   return server;
 }
