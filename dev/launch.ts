@@ -44,7 +44,7 @@ function spawnMetro(port: number, apiBaseUrl: string, host: string | undefined):
   });
 }
 
-async function launch(): Promise<void> {
+async function launchServers(): Promise<void> {
   const { values: options } = parseArgs({ options: OPTIONS });
   if (options.help) {
     console.log(USAGE);
@@ -79,7 +79,7 @@ async function launch(): Promise<void> {
   process.exitCode = exitCode ?? 1;
 }
 
-launch().catch((error: Error) => {
+launchServers().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

@@ -47,10 +47,10 @@ export function createConnectivityMonitor(
     }
   }
 
-  function start(): Unsubscribe {
+  function startMonitor(): Unsubscribe {
     isRunning = true;
     const unsubscribe = connectivity.subscribe((hasLink) => {
-      // A new link deserves a new attempt, without waiting for the next probe.
+      // On a new link, requests resume without waiting for the next probe.
       isServerReachable ||= hasLink && !isConnected;
       isConnected = hasLink;
       publishState();
@@ -62,5 +62,5 @@ export function createConnectivityMonitor(
     };
   }
 
-  return { start, setServerReachable };
+  return { start: startMonitor, setServerReachable };
 }

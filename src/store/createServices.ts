@@ -31,7 +31,7 @@ export function createServices(apiBaseUrl: string, adapters: Adapters): Services
   });
   const sessionManager = createSessionManager({ adapters, queryClient, store, tokens });
 
-  function start(): Unsubscribe {
+  function startServices(): Unsubscribe {
     const stopMonitor = monitor.start();
     const unsubscribeFromAppState = adapters.appState.subscribe((status) =>
       focusManager.setFocused(status !== 'background'),
@@ -45,5 +45,5 @@ export function createServices(apiBaseUrl: string, adapters: Adapters): Services
     };
   }
 
-  return { apiBaseUrl, client, tokens, queryClient, sessionManager, store, start };
+  return { apiBaseUrl, client, tokens, queryClient, sessionManager, store, start: startServices };
 }

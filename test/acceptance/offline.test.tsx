@@ -35,12 +35,12 @@ beforeEach(async () => {
   await waitUntilStored('"ledger"', '"groups","mine"', '"dues","rounds"', '"dues","summary"');
 });
 
-function disconnect(): void {
+function disconnectDevice(): void {
   act(() => device.setConnected(false));
 }
 
 async function restartOffline(): Promise<void> {
-  disconnect();
+  disconnectDevice();
   await restartApp(server, device);
 }
 
@@ -55,7 +55,7 @@ async function expectCachedLedgerAndDisabledPay(): Promise<void> {
 
 describe('acceptance check 12: the offline ledger shows cached items and their time, and Pay is disabled', () => {
   it('after the connection drops', async () => {
-    disconnect();
+    disconnectDevice();
 
     await expectCachedLedgerAndDisabledPay();
   });
@@ -116,7 +116,7 @@ describe('a cold start offline', () => {
 describe('reconnecting', () => {
   it('refreshes the open tab and removes the notice', async () => {
     await openTab('Ledger');
-    disconnect();
+    disconnectDevice();
     await createConfirmedPayment(server, member, { amount: 20_000 });
 
     act(() => device.setConnected(true));
@@ -126,7 +126,7 @@ describe('reconnecting', () => {
   });
 
   it('refreshes the stored copy of a tab that is not open', async () => {
-    disconnect();
+    disconnectDevice();
     await createConfirmedPayment(server, member, { amount: 20_000 });
 
     act(() => device.setConnected(true));
@@ -151,7 +151,7 @@ describe('reconnecting', () => {
     await pressButton(/Office Equb/);
     await userEvent.press(await screen.findByRole('tab', { name: 'Timeline' }));
     await screen.findByText('Round 1 draw');
-    disconnect();
+    disconnectDevice();
     await server.setClock((await fetchRound(member, member.groups[1]!.id, 1)).drawAt);
 
     act(() => device.setConnected(true));

@@ -12,7 +12,7 @@ import { spacing } from '@/theme';
 import { formatRecentTime } from '@/utils/dates';
 import { formatMemberName, joinDetails } from '@/utils/text';
 
-function findApprovalObstacle(
+function findApprovalBlocker(
   group: Group,
   member: Member,
 ): 'aboveLimit' | 'notEnoughSeats' | undefined {
@@ -30,7 +30,7 @@ export function RequestRow({ group, member }: { group: Group; member: Member }):
   const isOnline = useIsOnline();
   const decision = useDecideRequest(member.id);
   const name = formatMemberName(t, member.displayName);
-  const obstacle = findApprovalObstacle(group, member);
+  const blocker = findApprovalBlocker(group, member);
   const pendingDecision = decision.isPending ? decision.variables : undefined;
 
   // The refetch unmounts this row, and the callbacks of `mutate` would then not run.
@@ -56,9 +56,9 @@ export function RequestRow({ group, member }: { group: Group; member: Member }):
             )}
           </Text>
         )}
-        {obstacle && (
+        {blocker && (
           <Text variant="caption" color="danger">
-            {t(`groupManage.members.${obstacle}`)}
+            {t(`groupManage.members.${blocker}`)}
           </Text>
         )}
       </MemberRow>
@@ -78,7 +78,7 @@ export function RequestRow({ group, member }: { group: Group; member: Member }):
           accessibilityLabel={t('groupManage.members.approveNamed', { name })}
           isCompact
           isLoading={pendingDecision === 'approve'}
-          isDisabled={!isOnline || obstacle !== undefined || pendingDecision === 'decline'}
+          isDisabled={!isOnline || blocker !== undefined || pendingDecision === 'decline'}
           onPress={() => decideRequest('approve')}
           style={styles.button}
         />

@@ -10,7 +10,7 @@ import { useHasFirstDrawPassed } from '@/hooks/groups/useHasFirstDrawPassed';
 import { formatDrawDate } from '@/utils/groups';
 
 /** Why Start is unavailable. A passed date is no reason, since the start sheet replaces it. */
-export function listStartObstacles(t: TFunction, group: Group): string[] {
+export function describeStartBlockers(t: TFunction, group: Group): string[] {
   const messages = {
     notOpen: t(`groupManage.readiness.${group.status === 'draft' ? 'draft' : 'pendingReview'}`),
     notFull: t('groupManage.readiness.notFull', { count: group.availableShareCount }),
@@ -35,8 +35,8 @@ function ChecklistItem({ text, isMet }: { text: string; isMet: boolean }): React
 export function StartChecklist({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const hasDatePassed = useHasFirstDrawPassed(group);
-  const obstacles = listStartObstacles(t, group);
-  const isReady = obstacles.length === 0;
+  const blockers = describeStartBlockers(t, group);
+  const isReady = blockers.length === 0;
   const firstDraw = t('groupManage.readiness.firstDraw', {
     date: formatDrawDate(t, group, group.startDate),
   });
@@ -48,8 +48,8 @@ export function StartChecklist({ group }: { group: Group }): ReactElement {
       </Text>
       <GroupProgress group={group} />
       <Stack gap="sm">
-        {obstacles.map((obstacle) => (
-          <ChecklistItem key={obstacle} text={obstacle} isMet={false} />
+        {blockers.map((blocker) => (
+          <ChecklistItem key={blocker} text={blocker} isMet={false} />
         ))}
         {group.unconfirmedMemberCount === 0 && group.memberCount > 1 && (
           <ChecklistItem text={t('groupManage.readiness.termsAccepted')} isMet />

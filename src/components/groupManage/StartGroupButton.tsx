@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Group } from '@/api/generated/types.gen';
 import { Button, Text } from '@/components/ui';
 
-import { listStartObstacles } from './StartChecklist';
+import { describeStartBlockers } from './StartChecklist';
 
 interface StartGroupButtonProps {
   group: Group;
@@ -14,18 +14,18 @@ interface StartGroupButtonProps {
 /** Says why it is disabled, since the checklist may have scrolled away. */
 export function StartGroupButton({ group, onPress }: StartGroupButtonProps): ReactElement {
   const { t } = useTranslation();
-  const [obstacle] = listStartObstacles(t, group);
+  const [blocker] = describeStartBlockers(t, group);
   return (
     <>
-      {obstacle ? (
+      {blocker ? (
         <Text variant="caption" color="muted" align="center">
-          {obstacle}
+          {blocker}
         </Text>
       ) : null}
       <Button
         label={t('groupManage.start.action')}
         icon="play"
-        isDisabled={obstacle !== undefined}
+        isDisabled={blocker !== undefined}
         onPress={onPress}
       />
     </>

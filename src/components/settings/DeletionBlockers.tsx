@@ -36,13 +36,13 @@ function BlockerRow({ blocker }: { blocker: DeletionBlocker }): ReactElement {
     );
   }
 
-  const remedyBeforeStart = blocker.isOrganizer ? 'cancel' : 'leave';
-  const remedy = blocker.groupStatus === 'active' ? 'finish' : remedyBeforeStart;
+  const actionBeforeStart = blocker.isOrganizer ? 'cancel' : 'leave';
+  const requiredAction = blocker.groupStatus === 'active' ? 'finish' : actionBeforeStart;
   return (
     <ListRow
       leading={<Tile icon="people-outline" tone="info" />}
       title={blocker.groupName}
-      subtitle={t(`settings.deletion.blockers.${remedy}`)}
+      subtitle={t(`settings.deletion.blockers.${requiredAction}`)}
       hasChevron
       onPress={() => navigation.navigate('GroupDetail', { groupId: blocker.groupId })}
     />

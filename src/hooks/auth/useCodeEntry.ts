@@ -74,7 +74,7 @@ export function useCodeEntry(
     }
   }
 
-  function resend(): void {
+  function resendCode(): void {
     submission.reset();
     request.mutate(phone, {
       onSuccess: () => {
@@ -91,7 +91,7 @@ export function useCodeEntry(
     submit: () => submitCompleteCode(code),
     canSubmit: code.length === CODE_LENGTH && !isLocked,
     isSubmitting: submission.isPending,
-    resend,
+    resend: resendCode,
     isResending: request.isPending,
     hasResent: request.isSuccess,
     resendTime,

@@ -27,7 +27,7 @@ export function useNameForm(initialName: string, onSaved?: () => void): NameForm
     if (update.isError) update.reset();
   }
 
-  function save(): void {
+  function saveName(): void {
     const displayName = name.trim();
     setIsNameMissing(displayName === '');
     if (displayName !== '') update.mutate({ displayName }, { onSuccess: onSaved });
@@ -35,5 +35,5 @@ export function useNameForm(initialName: string, onSaved?: () => void): NameForm
 
   const updateErrorMessage = update.error ? getErrorMessage(update.error) : undefined;
   const errorMessage = isNameMissing ? t('auth.profile.nameMissing') : updateErrorMessage;
-  return { name, changeName, save, isSaving: update.isPending, errorMessage };
+  return { name, changeName, save: saveName, isSaving: update.isPending, errorMessage };
 }

@@ -95,7 +95,7 @@ export function useGroupForm(group: Group | undefined): GroupForm {
     setStep(errorStep ?? 'summary');
   }
 
-  function save({ isDraft }: { isDraft: boolean }): void {
+  function saveGroup({ isDraft }: { isDraft: boolean }): void {
     if (terms) saveMutation.mutate({ ...terms, isDraft }, { onError: showErrorStep });
   }
 
@@ -109,7 +109,7 @@ export function useGroupForm(group: Group | undefined): GroupForm {
     isDirty,
     terms,
     preview,
-    save,
+    save: saveGroup,
     pendingSave: saveMutation.isPending ? saveKind : undefined,
     saveError: getErrorField(saveMutation.error) ? undefined : saveMutation.error,
     savedGroup: saveMutation.data,

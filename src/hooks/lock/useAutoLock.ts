@@ -28,29 +28,29 @@ export function useAutoLock(): boolean {
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    let departure: (ClockReading & { serverTime: number }) | null = null;
+    let backgroundStart: (ClockReading & { serverTime: number }) | null = null;
 
     function readClocks(): ClockReading {
       return { wallTime: clock.getWallTime(), monotonicTime: clock.getMonotonicTime() };
     }
 
     // After deep sleep, only the server can expose a wall clock that was moved back precisely.
-    async function lockIfServerTimeElapsed(departureServerTime: number): Promise<void> {
+    async function lockIfServerTimeElapsed(startServerTime: number): Promise<void> {
       await getHealth({ client, throwOnError: false });
-      if (getServerTime() - departureServerTime >= LOCK_TIMEOUT_MS) dispatch(lockApp());
+      if (getServerTime() - startServerTime >= LOCK_TIMEOUT_MS) dispatch(lockApp());
     }
 
     const unsubscribe = appState.subscribe((status) => {
       if (status === 'background') {
-        departure ??= { ...readClocks(), serverTime: getServerTime() };
+        backgroundStart ??= { ...readClocks(), serverTime: getServerTime() };
         setIsInBackground(true);
-      } else if (status === 'active' && departure) {
-        if (hasLockTimeoutElapsed(departure, readClocks())) {
+      } else if (status === 'active' && backgroundStart) {
+        if (hasLockTimeoutElapsed(backgroundStart, readClocks())) {
           dispatch(lockApp());
         } else {
-          void lockIfServerTimeElapsed(departure.serverTime);
+          void lockIfServerTimeElapsed(backgroundStart.serverTime);
         }
-        departure = null;
+        backgroundStart = null;
         setIsInBackground(false);
       }
     });

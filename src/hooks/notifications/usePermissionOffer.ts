@@ -24,16 +24,16 @@ export function usePermissionOffer(): PermissionOffer {
     networkMode: 'always',
   });
 
-  async function dismiss(): Promise<void> {
+  async function dismissOffer(): Promise<void> {
     await storage.setItem(NOTIFICATION_OFFER_ANSWERED_KEY, 'true');
     queryClient.setQueryData(queryKey, true);
   }
 
-  async function accept(): Promise<void> {
+  async function acceptOffer(): Promise<void> {
     await requestPermission();
-    await dismiss();
+    await dismissOffer();
   }
 
   const canRequest = permission !== undefined && !permission.isGranted && permission.canAskAgain;
-  return { isVisible: canRequest && !isAnswered, accept, dismiss };
+  return { isVisible: canRequest && !isAnswered, accept: acceptOffer, dismiss: dismissOffer };
 }
