@@ -22,6 +22,8 @@ function createProject(platform, overrides) {
 module.exports = {
   // With a cold cache, a test also transforms React Native's lazy imports, which can take a minute.
   testTimeout: 300_000,
+  // Each acceptance file leaves about 150 MB behind, so one process cannot run them all.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('android', { testMatch: ['<rootDir>/(src|dev)/**/*.test.ts?(x)'] }),
     createProject('ios', { testMatch: ['<rootDir>/src/**/*.test.ts?(x)'] }),
