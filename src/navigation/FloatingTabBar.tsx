@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable, type IconName } from '@/components/ui';
-import { createStyles, radius, spacing, useTheme } from '@/theme';
+import { createStyles, MAX_CHROME_FONT_SCALE, radius, spacing, useTheme } from '@/theme';
 import type { TabParamList } from '@/types/navigation';
 
 const TAB_ICONS: Record<keyof TabParamList, { focused: IconName; unfocused: IconName }> = {
@@ -74,7 +74,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.15}
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
               >
                 {label}
               </Text>
@@ -97,5 +97,13 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     backgroundColor: colors.card,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
-  tab: { flex: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center' },
+  // A long label takes width from the short ones on a narrow screen.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '17%',
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

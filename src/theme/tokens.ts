@@ -5,6 +5,9 @@ export const radius = { card: 16, control: 12, pill: 24 } as const;
 /** Minimum width and height of a touch target, in points. */
 export const MIN_TARGET_SIZE = 44;
 
+/** Limits the text size of bars and headers, which take their height from the scrolling content. */
+export const MAX_CHROME_FONT_SCALE = 1.15;
+
 export const fontFamilies = {
   regular: 'NotoSansEthiopic_400Regular',
   semibold: 'NotoSansEthiopic_600SemiBold',

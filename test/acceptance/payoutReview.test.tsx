@@ -88,7 +88,7 @@ it('returns a failed transfer to the queue', async () => {
   const review = await openReview('Hana Bekele');
   await pressButton(CLAIM);
 
-  await pressButton('The transfer failed');
+  await pressButton('Report a failed transfer');
   await enterText('Why did the transfer fail?', 'Wallet closed');
   await pressButton('Return it to the queue');
 

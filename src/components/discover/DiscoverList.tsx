@@ -71,6 +71,7 @@ export function DiscoverList(): ReactElement {
             icon="qr-code-outline"
             variant="tinted"
             isCompact
+            style={styles.joinButton}
             onPress={() => navigation.navigate('JoinByCode')}
           />
         )}
@@ -130,4 +131,8 @@ export function DiscoverList(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 116 } });
+const styles = StyleSheet.create({
+  search: { flexGrow: 100, flexBasis: 116 },
+  // The button grows only when it has wrapped to its own line.
+  joinButton: { flexGrow: 1 },
+});

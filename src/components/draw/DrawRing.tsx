@@ -7,7 +7,7 @@ import { Row, Stack, Text } from '@/components/ui';
 import { useUserId } from '@/hooks/auth/useUserId';
 import type { DrawPhaseState } from '@/hooks/rounds/useDrawPhase';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { spacing } from '@/theme';
+import { MAX_CHROME_FONT_SCALE, spacing } from '@/theme';
 import { computeRingLayout } from '@/utils/ringLayout';
 
 import { SpinMarker, WinnerMarker } from './RingMarkers';
@@ -74,7 +74,11 @@ function RingLegend(): ReactElement {
       {LEGEND_KINDS.map((kind) => (
         <Row key={kind} gap="xs">
           <View style={[styles.swatch, nodeStyles[kind]]} />
-          <Text variant="caption" color="onBrandMuted">
+          <Text
+            variant="caption"
+            color="onBrandMuted"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             {t(`draw.legend.${kind}`)}
           </Text>
         </Row>

@@ -24,7 +24,12 @@ export function GroupStatusBanner({ group }: { group: Group }): ReactElement | n
   }
   if (status === 'draft') {
     return rejectReason ? (
-      <Banner tone="danger" title={t('groupDetail.banners.rejectedTitle')} message={rejectReason} />
+      <Banner
+        tone="gold"
+        icon="chatbox-ellipses"
+        title={t('groupDetail.banners.rejectedTitle')}
+        message={rejectReason}
+      />
     ) : (
       <Banner message={t('groupDetail.banners.draft')} />
     );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListBody, ListRow, ScrollBody, Tile } from '@/components/ui';
+import { TimelineEntry } from '@/components/rounds/TimelineEntry';
+import { EmptyState, ListBody, ScrollBody, Text } from '@/components/ui';
 import { formatDrawDate, hasGroupStarted } from '@/utils/groups';
 
 import { FirstDrawCard } from './FirstDrawCard';
@@ -31,23 +32,22 @@ export function PlannedTimeline({ group, onRefresh }: GroupTabProps): ReactEleme
   return (
     <ListBody
       isCard
+      hasDividers={false}
       data={group.schedule}
       keyExtractor={(round) => round.dueDate}
       onRefresh={onRefresh}
       ListHeaderComponent={<FirstDrawCard group={group} />}
       renderItem={({ item: round }) => (
-        <ListRow
-          leading={
-            <Tile
-              label={round.number}
-              tone={round.number === 1 ? 'gold' : 'neutral'}
-              size={36}
-              isRound
-            />
-          }
-          title={t('groupDetail.timeline.upcoming')}
-          subtitle={formatDrawDate(t, group, round.dueDate)}
-        />
+        <TimelineEntry
+          roundNumber={round.number}
+          tone={round.number === 1 ? 'gold' : 'neutral'}
+          isLast={round.number === group.schedule.length}
+        >
+          <Text variant="label">{t('groupDetail.timeline.upcoming')}</Text>
+          <Text variant="caption" color="muted">
+            {formatDrawDate(t, group, round.dueDate)}
+          </Text>
+        </TimelineEntry>
       )}
     />
   );

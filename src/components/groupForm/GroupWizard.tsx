@@ -65,7 +65,7 @@ export function GroupWizard({ group, onExit, onSaved }: GroupWizardProps): React
             <Banner
               tone="gold"
               icon="chatbox-ellipses"
-              title={t('groupForm.summary.rejected')}
+              title={t('groupDetail.banners.rejectedTitle')}
               message={group.rejectReason}
             />
           ) : null}

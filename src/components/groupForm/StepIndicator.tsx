@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row, Text, Tile, Touchable } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { brandColors, spacing } from '@/theme';
+import { brandColors, MAX_CHROME_FONT_SCALE, spacing } from '@/theme';
 import { GROUP_FORM_STEPS, type GroupFormStep } from '@/utils/groupForm';
 
 const MARKER_SIZE = 28;
@@ -53,7 +53,7 @@ export function StepIndicator({ currentStep, onSelect }: StepIndicatorProps): Re
               variant="badge"
               align="center"
               color={isCurrent ? 'onBrand' : 'onBrandMuted'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             >
               {name}
             </Text>

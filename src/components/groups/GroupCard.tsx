@@ -14,23 +14,16 @@ import {
   Stack,
   Statistics,
   Text,
-  Tile,
   type Statistic,
 } from '@/components/ui';
-import type { Tone } from '@/theme';
 import { formatDateTime, formatRelativeDay, formatShortDate } from '@/utils/dates';
 import { hasGroupStarted } from '@/utils/groups';
 import { formatMoney } from '@/utils/money';
-import { getInitials, joinDetails } from '@/utils/text';
+import { joinDetails } from '@/utils/text';
 
 import { GroupProgress } from './GroupProgress';
 import { GroupStatusBadge, VerifiedBadge } from './GroupStatusBadge';
-
-const CYCLE_TONES: Record<Group['cycle'], Tone> = {
-  daily: 'primary',
-  weekly: 'info',
-  monthly: 'gold',
-};
+import { GroupTile } from './GroupTile';
 
 function buildStatistics(t: TFunction, group: Group): Statistic[] {
   const pot = { label: t('groups.terms.pot'), value: formatMoney(t, group.potAmount) };
@@ -77,7 +70,7 @@ export function GroupCard({ group, onPress }: GroupCardProps): ReactElement {
   return (
     <Card onPress={onPress}>
       <Row align="flex-start">
-        <Tile label={getInitials(group.name)} tone={CYCLE_TONES[group.cycle]} />
+        <GroupTile name={group.name} cycle={group.cycle} />
         <Row isFlexible isWrapping gap="xs" justify="space-between">
           <Stack gap="none" style={styles.titles}>
             <Text variant="label">{group.name}</Text>

@@ -56,7 +56,11 @@ export function MyGroupList({ onDiscover }: { onDiscover: () => void }): ReactEl
               title={t('groups.empty.title')}
               message={t('groups.empty.message')}
             >
-              <Button label={t('groups.empty.discover')} icon="search" onPress={onDiscover} />
+              <Button
+                label={t('groups.empty.discover')}
+                icon="compass-outline"
+                onPress={onDiscover}
+              />
               <Button
                 label={t('groups.create')}
                 icon="add"

@@ -1,3 +1,4 @@
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { joinDetails } from '@/utils/text';
 export function DrawCard({ draw }: { draw: UpcomingDraw }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSmallScreen = useIsSmallScreen();
 
   return (
     <Card
@@ -21,7 +23,7 @@ export function DrawCard({ draw }: { draw: UpcomingDraw }): ReactElement {
       onPress={() => navigation.navigate('Draw', { roundId: draw.roundId })}
     >
       <Row>
-        <Tile icon="trophy" tone="highlight" />
+        {!isSmallScreen && <Tile icon="trophy" tone="highlight" />}
         <Stack gap="none" isFlexible>
           <Text variant="label" color="onBrand" numberOfLines={2}>
             {draw.groupName}

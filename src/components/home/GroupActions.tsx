@@ -32,4 +32,4 @@ export function GroupActions({ isPrimary = false }: { isPrimary?: boolean }): Re
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '48%' } });

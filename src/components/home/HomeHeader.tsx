@@ -1,3 +1,4 @@
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ import {
 import { useServerClock } from '@/hooks/useServerClock';
 import { MIN_TARGET_SIZE } from '@/theme';
 import { formatTime } from '@/utils/dates';
-import { formatMoney } from '@/utils/money';
+import { formatAmount, formatMoney } from '@/utils/money';
 import { getInitials } from '@/utils/text';
 
 function getDayPeriod(now: number): 'morning' | 'afternoon' | 'evening' {
@@ -84,9 +85,10 @@ export function HomeHeader({ dashboard, isLoading }: HomeHeaderProps): ReactElem
 
 function Totals({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const items = (['totalPaid', 'totalReceived', 'totalOutstanding'] as const).map((name) => ({
     label: t(`home.${name}`),
-    value: formatMoney(t, dashboard[name]),
+    value: isSmallScreen ? formatAmount(dashboard[name]) : formatMoney(t, dashboard[name]),
   }));
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, Card, Row, Stack, Text, Tile } from '@/components/ui';
 import { usePermissionOffer } from '@/hooks/notifications/usePermissionOffer';
@@ -26,15 +27,19 @@ export function NotificationPermissionCard(): ReactElement | null {
           label={t('notifications.permission.enable')}
           variant="tinted"
           isCompact
+          style={styles.button}
           onPress={() => void offer.accept()}
         />
         <Button
           label={t('common.actions.notNow')}
           variant="text"
           isCompact
+          style={styles.button}
           onPress={() => void offer.dismiss()}
         />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

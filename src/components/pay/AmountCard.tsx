@@ -100,7 +100,7 @@ export function AmountCard({ text, onChangeText, balances, error }: AmountCardPr
 }
 
 const useStyles = createStyles(({ foreground }) => ({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.sm, paddingHorizontal: spacing.sm },
   inputFrame: {
     flexShrink: 1,
     minWidth: 88,

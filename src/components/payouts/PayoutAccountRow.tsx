@@ -15,7 +15,7 @@ export function PayoutAccountRow({ account, onPress }: PayoutAccountRowProps): R
   const isWallet = account.kind === 'wallet';
   return (
     <ListRow
-      leading={<Tile icon={isWallet ? 'phone-portrait' : 'business'} />}
+      leading={<Tile icon={isWallet ? 'phone-portrait-outline' : 'business-outline'} />}
       title={isWallet ? formatPhone(account.accountNumber) : account.accountNumber}
       subtitle={account.providerName ?? t('payouts.account.ownWallet')}
       onPress={onPress}

@@ -7,7 +7,7 @@ import type { PayoutStage } from '@/utils/payouts';
 
 const STAGE_STYLES: Record<PayoutStage, { tone: Tone; icon: IconName }> = {
   pending: { tone: 'gold', icon: 'time' },
-  held: { tone: 'danger', icon: 'pause' },
+  held: { tone: 'gold', icon: 'pause' },
   sent: { tone: 'info', icon: 'paper-plane' },
   confirmed: { tone: 'primary', icon: 'checkmark-circle' },
 };

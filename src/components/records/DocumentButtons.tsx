@@ -8,6 +8,7 @@ import {
   type DocumentSource,
   useDocumentActions,
 } from '@/hooks/records/useDocumentActions';
+import { spacing } from '@/theme';
 
 interface DocumentButtonsProps {
   source: DocumentSource;
@@ -58,6 +59,6 @@ export function DocumentButtons({
 }
 
 const styles = StyleSheet.create({
-  halfWidth: { flexGrow: 1, minWidth: '48%' },
+  halfWidth: { flexGrow: 1, minWidth: '48%', paddingHorizontal: spacing.xs },
   fullWidth: { width: '100%' },
 });

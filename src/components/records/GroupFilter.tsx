@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GroupTile } from '@/components/groups/GroupTile';
 import { Chip, ListCard, ListSkeleton, QueryView, RadioRow, Sheet, Tile } from '@/components/ui';
 import { useMyGroups } from '@/hooks/groups/useMyGroups';
 import { hasGroupStarted } from '@/utils/groups';
-import { getInitials } from '@/utils/text';
 
 interface GroupFilterProps {
   /** Undefined is all groups. */
@@ -48,7 +48,7 @@ export function GroupFilter({ groupId, onChange }: GroupFilterProps): ReactEleme
               {groups.filter(hasGroupStarted).map(({ id, name, cycle }) => (
                 <RadioRow
                   key={id}
-                  leading={<Tile label={getInitials(name)} />}
+                  leading={<GroupTile name={name} cycle={cycle} />}
                   title={name}
                   subtitle={t(`common.cycles.${cycle}`)}
                   isSelected={id === groupId}

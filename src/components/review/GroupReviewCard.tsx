@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GroupInReview } from '@/api/generated/types.gen';
-import { Badge, Card, Divider, Icon, Row, Stack, Statistics, Text, Tile } from '@/components/ui';
+import { GroupTile } from '@/components/groups/GroupTile';
+import { Badge, Card, Divider, Icon, Row, Stack, Statistics, Text } from '@/components/ui';
 import { formatRecentTime, formatShortDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
-import { formatMemberName, getInitials, joinDetails } from '@/utils/text';
+import { formatMemberName, joinDetails } from '@/utils/text';
 
 interface GroupReviewCardProps {
   group: GroupInReview;
@@ -17,7 +18,7 @@ export function GroupReviewCard({ group, onPress }: GroupReviewCardProps): React
   return (
     <Card onPress={onPress}>
       <Row>
-        <Tile label={getInitials(group.name)} tone="gold" />
+        <GroupTile name={group.name} cycle={group.cycle} />
         <Stack gap="none" isFlexible>
           <Text variant="label">{group.name}</Text>
           <Text variant="caption" color="muted">

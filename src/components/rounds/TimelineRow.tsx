@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Share } from '@/api/generated/types.gen';
 import type { VerifiedRound } from '@/api/verifiedRounds';
-import { Badge, Row, Stack, Text, Tile, Touchable } from '@/components/ui';
+import { Badge, Row, Text, Touchable } from '@/components/ui';
 import { useUserId } from '@/hooks/auth/useUserId';
-import { createStyles, spacing, type Tone } from '@/theme';
+import type { Tone } from '@/theme';
 import { formatDate } from '@/utils/dates';
 import { formatCollection } from '@/utils/draws';
 import { formatMemberName, joinDetails } from '@/utils/text';
 
-const TILE_SIZE = 36;
+import { TimelineEntry } from './TimelineEntry';
 
 interface TimelineRowProps {
   round: VerifiedRound;
@@ -28,7 +28,6 @@ export const TimelineRow = memo(function TimelineRow({
   isLast,
 }: TimelineRowProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const userId = useUserId();
   const isDrawn = round.status === 'drawn';
@@ -44,17 +43,9 @@ export const TimelineRow = memo(function TimelineRow({
   const date = formatDate(t, round.drawAt);
 
   return (
-    <Touchable
-      onPress={() => navigation.navigate('Draw', { roundId: round.id })}
-      style={styles.row}
-    >
-      <View style={styles.track}>
-        <View style={[styles.lineAbove, round.number > 1 && styles.line]} />
-        <Tile label={round.number} tone={tone} size={TILE_SIZE} isRound />
-        <View style={[styles.lineBelow, !isLast && styles.line]} />
-      </View>
-      <Stack gap="none" isFlexible style={styles.details}>
-        <Row gap="sm" align="flex-start">
+    <Touchable onPress={() => navigation.navigate('Draw', { roundId: round.id })}>
+      <TimelineEntry roundNumber={round.number} tone={tone} isLast={isLast}>
+        <Row gap="xs" align="flex-start" isWrapping>
           <Text variant="label" style={styles.title}>
             {title}
           </Text>
@@ -68,7 +59,7 @@ export const TimelineRow = memo(function TimelineRow({
             {formatCollection(t, round)}
           </Text>
         )}
-      </Stack>
+      </TimelineEntry>
     </Touchable>
   );
 });
@@ -85,12 +76,5 @@ function VerificationBadge({ round }: { round: VerifiedRound }): ReactElement | 
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: spacing.md },
-  track: { alignItems: 'center' },
-  line: { width: 2, backgroundColor: colors.divider },
-  lineAbove: { height: spacing.md + 2 },
-  lineBelow: { flex: 1 },
-  details: { paddingVertical: spacing.md },
-  title: { flex: 1 },
-}));
+// The badge moves under the name when less than this width would be left for it.
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 } });

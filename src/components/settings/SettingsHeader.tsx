@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { User } from '@/api/generated/types.gen';
 import { Card, Header, IconButton, Row, Stack, Text, Tile } from '@/components/ui';
+import { MAX_CHROME_FONT_SCALE } from '@/theme';
 import { formatPhone } from '@/utils/phone';
 import { getInitials } from '@/utils/text';
 
@@ -20,7 +21,12 @@ export function SettingsHeader({ user, onEditName }: SettingsHeaderProps): React
           <Row>
             <Tile tone="highlight" size={48} isRound label={getInitials(user.displayName, 2)} />
             <Stack gap="none" isFlexible>
-              <Text variant="heading" color="onBrand">
+              <Text
+                variant="heading"
+                color="onBrand"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              >
                 {user.displayName}
               </Text>
               <Text variant="caption" color="onBrandMuted">

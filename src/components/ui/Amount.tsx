@@ -5,6 +5,10 @@ import { formatAmount, formatMoney } from '@/utils/money';
 
 import { Text, type TextProps } from './Text';
 
+/** A longer display amount uses a smaller size, so that it fits 320 points with large text. */
+const MAX_DISPLAY_LENGTH = 10;
+const LONG_DISPLAY_STYLE = { fontSize: 28 };
+
 interface AmountProps extends Omit<TextProps, 'children'> {
   santim: number;
   /** Omits "birr" where a column or label already implies it. */
@@ -19,15 +23,22 @@ export function Amount({
   isSigned = false,
   variant = 'label',
   color,
+  style,
   ...textProps
 }: AmountProps): ReactElement {
   const { t } = useTranslation();
   const sign = isSigned && santim > 0 ? '+' : '';
   const hasSmallUnit = variant === 'display' && !isUnitHidden;
   const text = isUnitHidden || hasSmallUnit ? formatAmount(santim) : formatMoney(t, santim);
+  const isLongDisplay = variant === 'display' && text.length > MAX_DISPLAY_LENGTH;
 
   return (
-    <Text variant={variant} color={color} {...textProps}>
+    <Text
+      variant={variant}
+      color={color}
+      style={[isLongDisplay && LONG_DISPLAY_STYLE, style]}
+      {...textProps}
+    >
       {sign + text}
       {hasSmallUnit && ' '}
       {hasSmallUnit && (

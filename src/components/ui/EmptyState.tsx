@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { spacing, type Tone } from '@/theme';
 
 import { Button } from './Button';
@@ -27,9 +28,14 @@ export function EmptyState({
   tone = 'primary',
   children,
 }: EmptyStateProps): ReactElement {
+  const isSmallScreen = useIsSmallScreen();
   return (
-    <Stack gap="lg" align="center" style={styles.container}>
-      <Tile icon={icon} tone={tone} size={72} isRound />
+    <Stack
+      gap={isSmallScreen ? 'md' : 'lg'}
+      align="center"
+      style={!isSmallScreen && styles.container}
+    >
+      <Tile icon={icon} tone={tone} size={isSmallScreen ? 48 : 72} isRound />
       <Stack gap="xs" style={styles.section}>
         <Text role="heading" variant="heading" align="center">
           {title}

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { brandColors, MIN_TARGET_SIZE, spacing } from '@/theme';
+import { brandColors, MAX_CHROME_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
@@ -51,12 +51,17 @@ export function Header({
               variant={onBack ? 'heading' : 'title'}
               color="onBrand"
               numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" color="onBrandMuted" maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="caption"
+                color="onBrandMuted"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              >
                 {subtitle}
               </Text>
             ) : null}

@@ -22,7 +22,7 @@ export function KeyValueRow({
 }: KeyValueRowProps): ReactElement {
   return (
     <Row gap="xs">
-      <Row accessible isFlexible justify="space-between">
+      <Row accessible isFlexible isWrapping justify="flex-end" style={styles.pair}>
         <Text variant="caption" color="muted" style={styles.label}>
           {label}
         </Text>
@@ -36,8 +36,10 @@ export function KeyValueRow({
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '55%', fontSize: 14 },
-  value: { flex: 1 },
+  pair: { rowGap: 0 },
+  // The value moves to its own line when it would leave the label less than this width.
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 88, fontSize: 14 },
+  value: { flexShrink: 1 },
   // The 44-point target overlaps the gaps around the row instead of widening them.
   trailing: { marginVertical: -6, marginRight: -10 },
 });

@@ -40,18 +40,20 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <Stack gap="none" isFlexible>
-        <Text variant="label" color={isDisabled ? 'muted' : titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="muted">
-            {subtitle}
+      <View style={styles.content}>
+        <Stack gap="none" style={styles.titles}>
+          <Text variant="label" color={isDisabled ? 'muted' : titleColor}>
+            {title}
           </Text>
-        ) : null}
-        {children}
-      </Stack>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+          {subtitle ? (
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </Stack>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
       {hasChevron && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   );
@@ -80,5 +82,14 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  // `trailing` moves to its own line when it would leave the titles less than this width.
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
 });

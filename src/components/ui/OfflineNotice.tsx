@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, MAX_CHROME_FONT_SCALE, radius, spacing } from '@/theme';
 import { formatRecentTime } from '@/utils/dates';
 import { toServerTime } from '@/utils/serverClock';
 
@@ -44,7 +44,12 @@ export function OfflineNotice({
         size={18}
         color="neutral"
       />
-      <Text variant="caption" color="neutral" style={styles.message}>
+      <Text
+        variant="caption"
+        color="neutral"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       {isOnline && onRetry && (

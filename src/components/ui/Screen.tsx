@@ -25,7 +25,6 @@ export function Screen({ header, children, footer, isBrand = false }: ScreenProp
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const bottomInset = tabBarHeight ?? insets.bottom;
-  const hasFooterBorder = !isBrand && tabBarHeight === undefined;
 
   // Android draws edge to edge and does not resize the window, so both platforms need padding.
   // The negative offset lets the keyboard cover the bottom inset.
@@ -45,7 +44,7 @@ export function Screen({ header, children, footer, isBrand = false }: ScreenProp
         <View
           style={[
             styles.footer,
-            hasFooterBorder && styles.footerBorder,
+            isBrand && styles.brandFooter,
             { paddingBottom: bottomInset + spacing.md },
           ]}
         >
@@ -60,6 +59,12 @@ const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   statusBar: { backgroundColor: brandColors.deepGreen },
   body: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  footerBorder: { borderTopWidth: 1, borderTopColor: colors.border },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  brandFooter: { borderTopColor: brandColors.raised, backgroundColor: brandColors.deepGreen },
 }));

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { brandColors, createStyles, MIN_TARGET_SIZE, radius, spacing } from '@/theme';
+import {
+  brandColors,
+  createStyles,
+  MAX_CHROME_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  radius,
+  spacing,
+} from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -49,7 +56,7 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 color={isSelected ? selectedColor : unselectedColor}
                 align="center"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}

@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsCovered } from '@/hooks/useIsCovered';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, MAX_CHROME_FONT_SCALE, radius, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
@@ -113,11 +113,16 @@ function SheetContent({
       >
         <Row gap="sm" align="flex-start" style={styles.header}>
           <Stack gap="none" isFlexible style={styles.titles}>
-            <Text role="heading" variant="title" style={styles.title}>
+            <Text
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" color="muted">
+              <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
                 {subtitle}
               </Text>
             ) : null}

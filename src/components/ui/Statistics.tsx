@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/theme';
 
 import { Card } from './Card';
 import { Text } from './Text';
+
+const COLUMN_GAP_PERCENT = 5;
 
 export interface Statistic {
   label: string;
@@ -21,12 +23,18 @@ interface StatisticsProps {
 export function Statistics({ items, variant = 'onBrand' }: StatisticsProps): ReactElement {
   const isOnBrand = variant === 'onBrand';
   const align = variant === 'card' ? 'center' : 'left';
-  const minWidth = `${Math.floor(96 / items.length) - (variant === 'card' ? 8 : 2)}%` as const;
+  const columnWidth = `${Math.floor(100 / items.length) - COLUMN_GAP_PERCENT}%` as const;
+
+  // The last column takes only the width that it needs, so that the row wraps as late as possible.
+  function getItemStyle(index: number): ViewStyle {
+    if (variant === 'card') return { flexGrow: 1 };
+    return index < items.length - 1 ? { minWidth: columnWidth } : {};
+  }
 
   const row = (
     <View style={styles.row}>
-      {items.map(({ label, value }) => (
-        <View key={label} accessible style={[styles.item, { minWidth }]}>
+      {items.map(({ label, value }, index) => (
+        <View key={label} accessible style={[styles.item, getItemStyle(index)]}>
           <Text variant="caption" color={isOnBrand ? 'onBrandMuted' : 'muted'} align={align}>
             {label}
           </Text>
@@ -43,7 +51,7 @@ export function Statistics({ items, variant = 'onBrand' }: StatisticsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
-  item: { flexGrow: 1, maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+  item: { maxWidth: '100%' },
   card: { paddingHorizontal: spacing.sm, paddingVertical: 10, borderWidth: 0 },
 });

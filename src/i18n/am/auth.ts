@@ -18,7 +18,7 @@ export const auth: Translation<typeof english> = {
     lifetime: 'ለ5 ደቂቃ ያገለግላል። ለማንም አይስጡ።',
     paste: 'ይለጥፉ',
     resend: 'አዲስ ኮድ ይላክ',
-    resendIn: 'አዲስ ኮድ በ{{time}}',
+    resendIn: 'አዲስ ኮድ ከ{{time}} በኋላ',
     resent: 'አዲስ ኮድ ተልኳል።',
     timeLeft: 'የቀረው ጊዜ',
     lockedTitle: 'ብዙ የተሳሳቱ ኮዶች ገብተዋል',

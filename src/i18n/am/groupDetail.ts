@@ -45,7 +45,7 @@ export const groupDetail: Translation<typeof english> = {
   },
   banners: {
     draft: 'ይህ ረቂቅ ነው። ገና ማንም መቀላቀል አይችልም።',
-    rejectedTitle: 'ገምጋሚው እቁቡን አላጸደቁትም',
+    rejectedTitle: 'ገምጋሚው ማስተካከያ ጠይቀዋል',
     pendingReview: 'እቁቡ በግምገማ ላይ ነው። ሲጸድቅ «ያስሱ» ውስጥ ይታያል።',
     cancelled: 'ይህ እቁብ ሳይጀመር ተሰርዟል። ማንም ዕዳ የለበትም።',
     completed: 'የሁሉም ዙሮች ዕጣ ወጥቷል።',

@@ -39,7 +39,6 @@ export const groupForm: Translation<typeof english> = {
   summary: {
     schedule: 'መርሐ ግብር',
     myContribution: 'በየዙሩ የሚከፍሉት',
-    rejected: 'ገምጋሚው ማስተካከያ ጠይቀዋል',
     acceptanceNotice:
       'መጠኑን፣ ዑደቱን ወይም ጠቅላላ ድርሻውን ከቀየሩ፣ ወይም የመጀመሪያውን ዕጣ ካስቀደሙ፣ እቁቡ ከመጀመሩ በፊት ሁሉም አባላት እንደገና መቀበል አለባቸው።',
     reviewNotice:

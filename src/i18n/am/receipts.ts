@@ -10,7 +10,7 @@ export const receipts: Translation<typeof english> = {
     statement: 'የሂሳብ መግለጫ',
   },
   headlines: { payment: 'የተከፈለ መጠን', payout: 'የተቀበሉት መጠን', refund: 'የተመለሰ መጠን' },
-  confirmed: 'የተረጋገጠ',
+  confirmed: 'ተረጋግጧል',
   member: 'አባል',
   date: 'ቀን',
   draw: 'ዕጣ',

@@ -41,7 +41,7 @@ export const reviewQueue: Translation<typeof english> = {
   confirm: '{{amount}} መላኩን ያረጋግጡ',
   zeroHint: 'ሙሉው ገንዘብ ጊዜው ላለፈበት መዋጮ ስለዋለ የሚተላለፍ የለም።',
   confirmZero: 'ደረሰኝ ያውጡ',
-  fail: 'ዝውውሩ አልተሳካም',
+  fail: 'ዝውውሩ እንዳልተሳካ ይመዝግቡ',
   confirmed: 'ተረጋግጧል። አባሉ ደረሰኛቸውን አግኝተዋል።',
   next: 'ቀጣዩ ዝውውር',
   reasons: {

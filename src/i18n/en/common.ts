@@ -39,7 +39,7 @@ export const common = {
   refreshFailed: "Couldn't refresh · last updated {{time}}",
   offline: {
     title: "You're offline",
-    message: 'This will load as soon as your connection is back.',
+    message: 'This will load when you are back online.',
     lastUpdated: "You're offline · last updated {{time}}",
   },
 } as const;

@@ -42,7 +42,7 @@ export const groupDetail = {
   },
   banners: {
     draft: 'This is a draft. Nobody can join it yet.',
-    rejectedTitle: 'The reviewer did not approve this group',
+    rejectedTitle: 'The reviewer asked for changes',
     pendingReview: 'A reviewer is checking this group. It appears in Discover once it is approved.',
     cancelled: 'This group was cancelled before it started. Nobody owes anything.',
     completed: 'Every round has been drawn.',

@@ -3,7 +3,7 @@ export const groupForm = {
   editTitle: 'Edit the group',
   stepLabel: 'Step {{number}} of {{total}}: {{name}}',
   steps: { about: 'About', shares: 'Shares', dates: 'Dates', summary: 'Summary' },
-  name: { label: 'Group name', placeholder: 'For example, Merkato Traders' },
+  name: { label: 'Group name', placeholder: 'Such as Merkato Traders' },
   description: {
     label: 'Description (optional)',
     placeholder: 'Who is it for, and what are you saving toward?',
@@ -36,7 +36,6 @@ export const groupForm = {
   summary: {
     schedule: 'Schedule',
     myContribution: 'You pay each round',
-    rejected: 'The reviewer asked for changes',
     acceptanceNotice:
       'If you change the amount, the cycle or the total shares, or move the first draw earlier, every member must accept again before you can start.',
     reviewNotice:

@@ -18,7 +18,7 @@ export const pay = {
   nothingDueNow: 'Nothing is due now. You can pay ahead.',
   empty: {
     title: 'Nothing to pay',
-    message: 'Your dues appear here once a group you are in starts.',
+    message: 'Your dues appear here when your group starts.',
     settledMessage: 'Every round of your groups is paid.',
     groupMessage: 'You owe nothing in this group.',
     showAll: 'Show all groups',

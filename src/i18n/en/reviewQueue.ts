@@ -39,7 +39,7 @@ export const reviewQueue = {
   confirm: 'Confirm {{amount}} sent',
   zeroHint: 'Overdue dues took the whole pot, so there is nothing to transfer.',
   confirmZero: 'Issue the receipt',
-  fail: 'The transfer failed',
+  fail: 'Report a failed transfer',
   confirmed: 'Confirmed. The member has their receipt.',
   next: 'Next transfer',
   reasons: {
