@@ -44,11 +44,18 @@ interface AmountRangeSheetProps {
   onClose: () => void;
 }
 
-export function AmountRangeSheet({ range, onChange, onClose }: AmountRangeSheetProps): ReactElement {
+export function AmountRangeSheet({
+  range,
+  onChange,
+  onClose,
+}: AmountRangeSheetProps): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm<AmountRangeText, unknown, AmountRange>({
     resolver: zodResolver(createRangeSchema(t)),
-    defaultValues: { minAmount: formatBound(range.minAmount), maxAmount: formatBound(range.maxAmount) },
+    defaultValues: {
+      minAmount: formatBound(range.minAmount),
+      maxAmount: formatBound(range.maxAmount),
+    },
   });
 
   function applyRange({ minAmount, maxAmount }: AmountRange): void {
@@ -65,7 +72,12 @@ export function AmountRangeSheet({ range, onChange, onClose }: AmountRangeSheetP
       footer={
         <>
           <Button label={t('common.actions.apply')} onPress={handleSubmit(applyRange)} />
-          <Button label={t('groups.filters.anyAmount')} variant="text" isCompact onPress={() => applyRange({})} />
+          <Button
+            label={t('groups.filters.anyAmount')}
+            variant="text"
+            isCompact
+            onPress={() => applyRange({})}
+          />
         </>
       }
     >
@@ -75,7 +87,15 @@ export function AmountRangeSheet({ range, onChange, onClose }: AmountRangeSheetP
           control={control}
           name={name}
           render={({ field, fieldState }) => (
-            <TextField ref={field.ref} label={t(`groups.filters.${name}`)} suffix={t('common.birr')} inputMode="decimal" value={field.value} onChangeText={field.onChange} error={fieldState.error?.message} />
+            <TextField
+              ref={field.ref}
+              label={t(`groups.filters.${name}`)}
+              suffix={t('common.birr')}
+              inputMode="decimal"
+              value={field.value}
+              onChangeText={field.onChange}
+              error={fieldState.error?.message}
+            />
           )}
         />
       ))}

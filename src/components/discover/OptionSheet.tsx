@@ -9,7 +9,12 @@ interface OptionSheetProps<Value> extends Pick<SheetProps, 'isVisible' | 'onClos
 }
 
 /** A single choice that applies and closes on selection. */
-export function OptionSheet<Value>({ options, value, onChange, ...sheetProps }: OptionSheetProps<Value>): ReactElement {
+export function OptionSheet<Value>({
+  options,
+  value,
+  onChange,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactElement {
   return (
     <Sheet {...sheetProps}>
       <ListCard>
