@@ -1,6 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { listSessions } from '@/api/generated/sdk.gen';
+import { BrandBackground } from '@/components/ui';
 import { LOCK_ENABLED_KEY } from '@/platform/storageKeys';
 
 import { FakeDevice } from '../fakes/FakeDevice';
@@ -72,6 +74,15 @@ it('hides an open sheet', async () => {
   act(() => device.reopenAfterMinutes(6));
 
   expect(screen.queryByLabelText('Your name', { includeHiddenElements: true })).toBeNull();
+});
+
+it('covers an open sheet in the background, so that it does not show before the lock', async () => {
+  const device = await renderAppWithLock();
+  await pressButton('Change my name');
+
+  act(() => device.appState.emit('background'));
+
+  expect(screen.UNSAFE_getByType(Modal).findAllByType(BrandBackground)).toHaveLength(1);
 });
 
 it('unlocks when the sensor recognizes the member', async () => {

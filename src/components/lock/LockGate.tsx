@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
-import { BrandBackground } from '@/components/ui';
+import { BrandBackground, SheetOverlayContext } from '@/components/ui';
 import { useAutoLock } from '@/hooks/lock/useAutoLock';
 import { CoveredContext } from '@/hooks/useIsCovered';
 import { useAppSelector } from '@/store/store';
@@ -15,6 +15,7 @@ interface LockGateProps {
 export function LockGate({ lockScreen, children }: LockGateProps): ReactElement {
   const isInBackground = useAutoLock();
   const isLocked = useAppSelector((state) => state.lock.isLocked);
+  const backgroundCover = isInBackground && <BrandBackground />;
 
   useEffect(() => {
     if (!isLocked) return undefined;
@@ -34,9 +35,11 @@ export function LockGate({ lockScreen, children }: LockGateProps): ReactElement 
         collapsable={false}
         style={[styles.content, isLocked && styles.hidden]}
       >
-        <CoveredContext value={isLocked}>{children}</CoveredContext>
+        <CoveredContext value={isLocked}>
+          <SheetOverlayContext value={backgroundCover}>{children}</SheetOverlayContext>
+        </CoveredContext>
       </View>
-      {isInBackground && <BrandBackground />}
+      {backgroundCover}
       {isLocked && <View style={StyleSheet.absoluteFill}>{lockScreen}</View>}
     </>
   );

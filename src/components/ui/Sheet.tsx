@@ -1,4 +1,12 @@
-import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -23,6 +31,9 @@ import { Text } from './Text';
 const ENTRY_DURATION_MS = 240;
 const ENTRY_DISTANCE = 160;
 
+/** What to draw above an open sheet, which no view outside its modal can cover. */
+export const SheetOverlayContext = createContext<ReactNode>(null);
+
 export interface SheetProps {
   isVisible: boolean;
   onClose: () => void;
@@ -40,6 +51,7 @@ export interface SheetProps {
  */
 export function Sheet({ isVisible, ...contentProps }: SheetProps): ReactElement | null {
   const isCovered = useIsCovered();
+  const overlay = use(SheetOverlayContext);
   if (!isVisible || isCovered) return null;
 
   // No native animation: iOS cannot present a modal while another is animating out.
@@ -52,6 +64,7 @@ export function Sheet({ isVisible, ...contentProps }: SheetProps): ReactElement 
       onRequestClose={contentProps.onClose}
     >
       <SheetContent {...contentProps} />
+      {overlay}
     </Modal>
   );
 }
