@@ -63,7 +63,9 @@ export function OverviewTab({ group, onRefresh }: GroupTabProps): ReactElement {
       <GroupStatusBanner group={group} />
       {group.status === 'active' && isActiveMember(group) && <NextDrawCard group={group} />}
       {!hasGroupStarted(group) && !isCancelled && <FirstDrawCard group={group} />}
-      {group.myMembership && !isCancelled && <NotificationPermissionCard />}
+      {group.myMembership && !isCancelled && group.status !== 'completed' && (
+        <NotificationPermissionCard />
+      )}
       {myShareCount !== undefined && !isCancelled && (
         <>
           <SectionHeader title={t('groupDetail.overview.myContribution')} />

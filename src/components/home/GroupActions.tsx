@@ -1,3 +1,4 @@
+import { spacing } from '@/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,4 +33,6 @@ export function GroupActions({ isPrimary = false }: { isPrimary?: boolean }): Re
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '48%' } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: spacing.xs },
+});

@@ -21,6 +21,12 @@ import { formatTime } from '@/utils/dates';
 import { formatAmount, formatMoney } from '@/utils/money';
 import { getInitials } from '@/utils/text';
 
+const TOTALS = [
+  { name: 'totalPaid', shortLabelKey: 'ledger.totals.paid' },
+  { name: 'totalReceived', shortLabelKey: 'ledger.totals.received' },
+  { name: 'totalOutstanding', shortLabelKey: 'home.totalOutstanding' },
+] as const;
+
 function getDayPeriod(now: number): 'morning' | 'afternoon' | 'evening' {
   const time = formatTime(now);
   if (time < '05:00' || time >= '18:00') return 'evening';
@@ -86,10 +92,11 @@ export function HomeHeader({ dashboard, isLoading }: HomeHeaderProps): ReactElem
 function Totals({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { t } = useTranslation();
   const isSmallScreen = useIsSmallScreen();
-  const items = (['totalPaid', 'totalReceived', 'totalOutstanding'] as const).map((name) => ({
-    label: t(`home.${name}`),
-    value: isSmallScreen ? formatAmount(dashboard[name]) : formatMoney(t, dashboard[name]),
-  }));
+  const items = TOTALS.map(({ name, shortLabelKey }) =>
+    isSmallScreen
+      ? { label: t(shortLabelKey), value: formatAmount(dashboard[name]) }
+      : { label: t(`home.${name}`), value: formatMoney(t, dashboard[name]) },
+  );
 
   return (
     <>

@@ -100,12 +100,12 @@ export function AmountCard({ text, onChangeText, balances, error }: AmountCardPr
 }
 
 const useStyles = createStyles(({ foreground }) => ({
-  card: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  card: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: 10 },
   inputFrame: {
     flexShrink: 1,
     minWidth: 88,
-    height: 60,
-    marginBottom: spacing.xs,
+    height: 56,
+    marginBottom: spacing.sm,
     borderBottomWidth: 2,
     borderBottomColor: brandColors.gold,
   },

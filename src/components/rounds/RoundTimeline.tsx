@@ -31,7 +31,7 @@ export function RoundTimeline({ group }: { group: Group }): ReactElement {
         {nextRound ? (
           <NextDrawCard group={group} />
         ) : (
-          <Banner tone="primary" icon="trophy" message={t('draw.timeline.completed')} />
+          <Banner tone="primary" message={t('groupDetail.banners.completed')} />
         )}
       </>
     );

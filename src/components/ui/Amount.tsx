@@ -7,7 +7,7 @@ import { Text, type TextProps } from './Text';
 
 /** A longer display amount uses a smaller size, so that it fits 320 points with large text. */
 const MAX_DISPLAY_LENGTH = 10;
-const LONG_DISPLAY_STYLE = { fontSize: 28 };
+const LONG_DISPLAY_STYLE = { fontSize: 28, lineHeight: 36 };
 
 interface AmountProps extends Omit<TextProps, 'children'> {
   santim: number;

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import {
   brandColors,
+  MAX_CHROME_FONT_SCALE,
   MIN_TARGET_SIZE,
   radius,
   spacing,
@@ -69,6 +70,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const theme = useTheme();
   const [backgroundColor, color] = getButtonColors(theme, variant, isDisabled);
+  const isHeaderAction = isCompact && variant === 'onBrand';
 
   return (
     <Touchable
@@ -79,7 +81,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
-        isCompact && variant === 'onBrand' && styles.pill,
+        isHeaderAction && styles.pill,
         { backgroundColor },
         style,
       ]}
@@ -93,6 +95,7 @@ export function Button({
         variant="label"
         color={color}
         align="center"
+        maxFontSizeMultiplier={isHeaderAction ? MAX_CHROME_FONT_SCALE : undefined}
         style={[styles.label, !isCompact && styles.largeLabel]}
       >
         {label}

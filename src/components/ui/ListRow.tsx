@@ -8,6 +8,8 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const LONG_TITLE_LENGTH = 30;
+
 export interface ListRowProps extends Pick<
   AccessibilityProps,
   'role' | 'aria-checked' | 'accessibilityLabel'
@@ -41,7 +43,10 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.content}>
-        <Stack gap="none" style={styles.titles}>
+        <Stack
+          gap="none"
+          style={[styles.titles, title.length > LONG_TITLE_LENGTH && styles.longTitles]}
+        >
           <Text variant="label" color={isDisabled ? 'muted' : titleColor}>
             {title}
           </Text>
@@ -91,5 +96,6 @@ const styles = StyleSheet.create({
   },
   // `trailing` moves to its own line when it would leave the titles less than this width.
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  longTitles: { flexBasis: 144 },
   trailing: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
 });

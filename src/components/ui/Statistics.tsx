@@ -7,6 +7,8 @@ import { Card } from './Card';
 import { Text } from './Text';
 
 const COLUMN_GAP_PERCENT = 5;
+/** With a longer value, the columns share the width by their content instead of equally. */
+const MAX_COLUMN_VALUE_LENGTH = 12;
 
 export interface Statistic {
   label: string;
@@ -24,10 +26,11 @@ export function Statistics({ items, variant = 'onBrand' }: StatisticsProps): Rea
   const isOnBrand = variant === 'onBrand';
   const align = variant === 'card' ? 'center' : 'left';
   const columnWidth = `${Math.floor(100 / items.length) - COLUMN_GAP_PERCENT}%` as const;
+  const hasLongValue = items.some(({ value }) => value.length > MAX_COLUMN_VALUE_LENGTH);
 
   // The last column takes only the width that it needs, so that the row wraps as late as possible.
   function getItemStyle(index: number): ViewStyle {
-    if (variant === 'card') return { flexGrow: 1 };
+    if (variant === 'card' || hasLongValue) return { flexGrow: 1 };
     return index < items.length - 1 ? { minWidth: columnWidth } : {};
   }
 

@@ -22,13 +22,14 @@ export function Text({
   color = 'default',
   weight,
   align,
+  maxFontSizeMultiplier = variant === 'display' ? 1.3 : 2,
   style,
   ...textProps
 }: TextProps): ReactElement {
   const { foreground } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? 1.3 : 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         typography[variant],

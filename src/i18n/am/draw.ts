@@ -92,6 +92,5 @@ export const draw: Translation<typeof english> = {
     mismatch: 'አይዛመድም',
     mismatchTitle: 'ማረጋገጫውን ያላለፈ ዕጣ አለ',
     mismatchMessage: 'ይህ ስልክ ካስቀመጠው የሚለየውን ለማየት ምልክት የተደረገበትን ዙር ይክፈቱ።',
-    completed: 'ለሁሉም ድርሻዎች ዕጣ ወጥቷል።',
   },
 };

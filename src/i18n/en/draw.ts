@@ -91,6 +91,5 @@ export const draw = {
     mismatch: 'Mismatch',
     mismatchTitle: 'A draw does not check out',
     mismatchMessage: 'Open a marked round to see what differs from what this phone saved.',
-    completed: 'Every share has had its turn.',
   },
 } as const;
