@@ -11,6 +11,7 @@ use crate::domain::Timestamp;
 #[serde(rename_all = "camelCase")]
 pub struct Session {
     pub id: Uuid,
+    pub user_id: Uuid,
     pub device: String,
     /// When the session last got tokens, which an open app does every 15 minutes.
     pub last_seen: Timestamp,
@@ -35,7 +36,7 @@ pub async fn list_sessions(
 ) -> sqlx::Result<Vec<Session>> {
     sqlx::query_as!(
         Session,
-        r#"SELECT id, device, last_seen_at AS last_seen, id = ?2 AS "is_current!: bool"
+        r#"SELECT id, user_id, device, last_seen_at AS last_seen, id = ?2 AS "is_current!: bool"
            FROM sessions
            WHERE user_id = ?1 AND (?3 IS NULL OR (id = ?2, last_seen_at, id) < (?3, ?4, ?5))
            ORDER BY id = ?2 DESC, last_seen_at DESC, id DESC LIMIT ?6"#,

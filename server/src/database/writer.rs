@@ -142,7 +142,9 @@ impl Worker {
         &mut self,
         first_operation: QueuedOperation,
     ) -> sqlx::Result<Vec<OperationOutcome>> {
-        self.connection.execute("BEGIN IMMEDIATE").await?;
+        self.connection
+            .execute("BEGIN IMMEDIATE; SAVEPOINT operation")
+            .await?;
         let deadline = Instant::now() + MAX_BATCH_DURATION;
         let mut outcomes = vec![self.run_operation(first_operation).await?];
         while Instant::now() < deadline
@@ -161,12 +163,14 @@ impl Worker {
         &mut self,
         operation: QueuedOperation,
     ) -> sqlx::Result<OperationOutcome> {
-        self.connection.execute("SAVEPOINT operation").await?;
         let outcome = operation(&mut self.connection).await;
         if !outcome.is_success {
             self.connection.execute("ROLLBACK TO operation").await?;
         }
-        self.connection.execute("RELEASE operation").await?;
+        // One call for both, since each call crosses to SQLx's thread and back.
+        self.connection
+            .execute("RELEASE operation; SAVEPOINT operation")
+            .await?;
         Ok(outcome)
     }
 }

@@ -180,11 +180,15 @@ pub async fn list_due_rows(
 }
 
 /// What a member owes one group.
-#[derive(Serialize, ToSchema)]
+#[derive(Debug, Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct GroupBalance {
     pub group_id: Uuid,
     pub group_name: String,
+    /// The date of the earliest round with a balance, which can be overdue.
+    pub next_due_date: NaiveDate,
+    /// The balance of that round, over all of the member's shares.
+    pub next_due_amount: Santim,
     pub overdue_amount: Santim,
     /// Overdue and today's.
     pub due_now_amount: Santim,
@@ -198,14 +202,19 @@ pub async fn list_group_balances(
     user_id: Uuid,
     now: Timestamp,
 ) -> sqlx::Result<Vec<GroupBalance>> {
+    // SQLite takes the bare column `balance` from the row that has the `min`.
     sqlx::query_as!(
         GroupBalance,
         r#"SELECT group_id AS "group_id!: Uuid",
                   (SELECT name FROM groups WHERE id = group_id) AS "group_name!: String",
-                  sum(iif(overdue_at <= ?2, amount - paid_amount, 0)) AS "overdue_amount!: Santim",
-                  sum(iif(overdue_at <= ?3, amount - paid_amount, 0)) AS "due_now_amount!: Santim",
-                  sum(amount - paid_amount) AS "outstanding_amount!: Santim"
-           FROM dues WHERE user_id = ?1 AND paid_amount < amount
+                  min(due_date) AS "next_due_date!: NaiveDate",
+                  balance AS "next_due_amount!: Santim",
+                  sum(iif(overdue_at <= ?2, balance, 0)) AS "overdue_amount!: Santim",
+                  sum(iif(overdue_at <= ?3, balance, 0)) AS "due_now_amount!: Santim",
+                  sum(balance) AS "outstanding_amount!: Santim"
+           FROM (SELECT group_id, due_date, overdue_at, sum(amount - paid_amount) AS balance
+                 FROM dues WHERE user_id = ?1 AND paid_amount < amount
+                 GROUP BY due_date, group_id)
            GROUP BY group_id ORDER BY min(due_date), group_id"#,
         user_id,
         now,

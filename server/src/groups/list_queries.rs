@@ -1,13 +1,11 @@
 //! Which groups each list holds, and the progress of the user's started groups.
 
-use chrono::NaiveDate;
 use serde::{Deserialize, Serialize};
 use sqlx::SqliteConnection;
 use sqlx::types::Json;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use crate::domain::due::get_due_now_cutoff;
 use crate::domain::search::fold_search_text;
 use crate::domain::{Cycle, Santim, Timestamp};
 
@@ -150,48 +148,6 @@ pub async fn list_next_draws(
                              WHERE group_id = unhex(ids.value, '-') AND +winner_share_id IS NULL
                              ORDER BY number LIMIT 1)"#,
         Json(group_ids)
-    )
-    .fetch_all(connection)
-    .await
-}
-
-/// The user's open dues in one group.
-#[derive(Debug, Clone, Copy, Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct GroupDueSummary {
-    #[serde(skip)]
-    pub group_id: Uuid,
-    /// The date of the earliest round with a balance, which can be overdue.
-    pub next_due_date: NaiveDate,
-    /// The balance of that round, over all of the user's shares.
-    pub next_due_amount: Santim,
-    pub overdue_amount: Santim,
-    /// Overdue and due today.
-    pub due_now_amount: Santim,
-    /// Every balance, future rounds included.
-    pub outstanding_amount: Santim,
-}
-
-pub async fn list_due_summaries(
-    connection: &mut SqliteConnection,
-    user_id: Uuid,
-    now: Timestamp,
-) -> sqlx::Result<Vec<GroupDueSummary>> {
-    // SQLite takes the bare column `balance` from the row that has the `min`.
-    sqlx::query_as!(
-        GroupDueSummary,
-        r#"SELECT group_id AS "group_id!: Uuid", min(due_date) AS "next_due_date!: NaiveDate",
-                  balance AS "next_due_amount!: Santim",
-                  sum(iif(overdue_at <= ?2, balance, 0)) AS "overdue_amount!: Santim",
-                  sum(iif(overdue_at <= ?3, balance, 0)) AS "due_now_amount!: Santim",
-                  sum(balance) AS "outstanding_amount!: Santim"
-           FROM (SELECT group_id, due_date, overdue_at, sum(amount - paid_amount) AS balance
-                 FROM dues WHERE user_id = ?1 AND paid_amount < amount
-                 GROUP BY due_date, group_id)
-           GROUP BY group_id"#,
-        user_id,
-        now,
-        get_due_now_cutoff(now)
     )
     .fetch_all(connection)
     .await

@@ -9,11 +9,12 @@ use url::Url;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::list_queries::{self, GroupDueSummary, GroupNextDraw};
+use super::list_queries::{self, GroupNextDraw};
 use super::queries::{self, GroupRecord};
 use super::start::{StartBlocker, list_start_blockers};
 use crate::domain::terms::GroupTerms;
 use crate::domain::{GroupStatus, JoinCode, MembershipStatus, Santim, Timestamp};
+use crate::dues::queries::{GroupBalance, list_group_balances};
 use crate::errors::Result;
 use crate::memberships::queries::{Membership, list_user_memberships};
 use crate::memberships::rules::{get_share_limit, requires_approval};
@@ -58,7 +59,7 @@ pub struct GroupParticipation {
     pub my_membership: Option<Membership>,
     /// Null when the user has no open due in the group.
     #[schema(required)]
-    pub my_dues: Option<GroupDueSummary>,
+    pub my_dues: Option<GroupBalance>,
     /// The most shares that the user can hold now: the group's limit, capped by the available
     /// shares plus those that the user holds.
     pub my_share_limit: u32,
@@ -101,18 +102,17 @@ pub(super) async fn load_groups(
     let records = queries::list_groups(connection, group_ids).await?;
     let memberships = list_user_memberships(connection, user_id, group_ids).await?;
     let mut memberships = index_by_group(memberships, |membership| membership.group_id);
-    let (mut next_draws, mut due_summaries) = (HashMap::new(), HashMap::new());
+    let (mut next_draws, mut balances) = (HashMap::new(), HashMap::new());
     if records.iter().any(GroupRecord::has_started) {
         let draws = list_queries::list_next_draws(connection, group_ids).await?;
         next_draws = index_by_group(draws, |draw| draw.group_id);
-        let summaries = list_queries::list_due_summaries(connection, user_id, now).await?;
-        due_summaries = index_by_group(summaries, |summary| summary.group_id);
+        let group_balances = list_group_balances(&mut *connection, user_id, now).await?;
+        balances = index_by_group(group_balances, |balance| balance.group_id);
     }
 
     let groups = records.into_iter().map(|group| {
         let membership = memberships.remove(&group.id);
-        let participation =
-            build_participation(&group, membership, due_summaries.remove(&group.id));
+        let participation = build_participation(&group, membership, balances.remove(&group.id));
         let management = if group.organizer_id == user_id {
             build_management(&group, &state.settings.public_url, now)
         } else {
@@ -166,7 +166,7 @@ fn build_group(
 fn build_participation(
     group: &GroupRecord,
     membership: Option<Membership>,
-    my_dues: Option<GroupDueSummary>,
+    my_dues: Option<GroupBalance>,
 ) -> GroupParticipation {
     let my_membership = membership.filter(Membership::is_current);
     let is_organizer = my_membership.is_some_and(|mine| mine.user_id == group.organizer_id);

@@ -21,6 +21,14 @@ pub struct Page<Item> {
 }
 
 impl<Item> Page<Item> {
+    /// For a list that is short by construction.
+    pub fn from_all_items(items: Vec<Item>) -> Self {
+        Self {
+            items,
+            next_cursor: None,
+        }
+    }
+
     pub fn map_items<Mapped>(self, map_item: impl FnMut(Item) -> Mapped) -> Page<Mapped> {
         Page {
             items: self.items.into_iter().map(map_item).collect(),

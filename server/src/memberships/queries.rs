@@ -239,6 +239,8 @@ pub async fn list_share_summaries(
                        ON dues.user_id = shares.user_id AND dues.due_date = rounds.due_date
                       AND dues.group_id = shares.group_id AND dues.share_index = shares.share_index
                    WHERE rounds.group_id = shares.group_id AND overdue_at <= ?2
+                     -- True of every overdue round, in any timezone. It spares the later look-ups.
+                     AND rounds.due_date <= date(?2 / 1000, 'unixepoch')
                   ) AS "overdue_amount!: Santim"
            FROM shares WHERE group_id = ?1 ORDER BY share_index"#,
         group_id,

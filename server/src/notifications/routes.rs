@@ -103,9 +103,9 @@ async fn register_push_token(
 }
 
 /// List the next reminders, at most 60, for a phone that schedules them itself.
-#[utoipa::path(operation_id = "listReminders", tag = "notifications", responses((status = OK, body = Vec<Reminder>)))]
+#[utoipa::path(operation_id = "listReminders", tag = "notifications", responses((status = OK, body = Page<Reminder>)))]
 #[get("/me/reminders")]
-async fn list_reminders(state: State, user: CurrentUser) -> Result<Json<Vec<Reminder>>> {
+async fn list_reminders(state: State, user: CurrentUser) -> Result<Json<Page<Reminder>>> {
     let reminders = reminders::list_scheduled_reminders(&state, user.id).await?;
-    Ok(Json(reminders))
+    Ok(Json(Page::from_all_items(reminders)))
 }

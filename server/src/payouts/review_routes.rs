@@ -37,11 +37,11 @@ async fn list_queued_payouts(
 }
 
 /// Count and sum the unconfirmed payouts and refunds, by kind and stage.
-#[utoipa::path(operation_id = "listQueueTotals", tag = "review", responses((status = OK, body = Vec<QueueTotal>)))]
+#[utoipa::path(operation_id = "listQueueTotals", tag = "review", responses((status = OK, body = Page<QueueTotal>)))]
 #[get("/review/payouts/totals")]
-async fn list_queue_totals(state: State, _: Reviewer) -> Result<Json<Vec<QueueTotal>>> {
+async fn list_queue_totals(state: State, _: Reviewer) -> Result<Json<Page<QueueTotal>>> {
     let totals = queue_queries::list_queue_totals(&state.database.readers).await?;
-    Ok(Json(totals))
+    Ok(Json(Page::from_all_items(totals)))
 }
 
 /// Get a payout with its group's cash and the winner's unpaid dues.

@@ -87,6 +87,8 @@ async fn active_group_sums_the_balances_of_the_members_shares() {
     let groups = member.get("/groups").await.expect_items();
 
     let expected_dues = json!({
+        "groupId": groups[0]["id"],
+        "groupName": groups[0]["name"],
         "nextDueDate": "2027-03-01",
         "nextDueAmount": 30_000,
         "overdueAmount": 30_000,

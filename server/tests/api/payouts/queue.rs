@@ -62,7 +62,13 @@ async fn totals_count_and_sum_each_kind_and_stage() {
     let (round, _) = create_queue().await;
     round.claim_payout().await.expect_success();
 
-    let totals: Value = round.reviewer.get("/review/payouts/totals").await.body;
+    let totals = Value::from(
+        round
+            .reviewer
+            .get("/review/payouts/totals")
+            .await
+            .expect_items(),
+    );
 
     assert_eq!(
         totals,
