@@ -55,7 +55,7 @@ function useReminders(isEnabled: boolean): Reminder[] | undefined {
   const client = useApiClient();
   const { data } = useQuery({
     queryKey: queryKeys.reminders,
-    queryFn: async ({ signal }) => (await listReminders({ client, signal })).data,
+    queryFn: async ({ signal }) => (await listReminders({ client, signal })).data.items,
     enabled: isEnabled,
   });
   return isEnabled ? data : undefined;

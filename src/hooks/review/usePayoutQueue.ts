@@ -21,6 +21,6 @@ export function useQueueTotals(): UseQueryResult<QueueTotal[]> {
   const client = useApiClient();
   return useQuery({
     queryKey: queryKeys.review.payoutTotals,
-    queryFn: async ({ signal }) => (await listQueueTotals({ client, signal })).data,
+    queryFn: async ({ signal }) => (await listQueueTotals({ client, signal })).data.items,
   });
 }
