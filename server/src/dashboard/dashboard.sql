@@ -8,8 +8,9 @@ SELECT
         AS "unread_notification_count!: u32",
 
     (SELECT coalesce(sum(paid_amount), 0) FROM dues
-     CROSS JOIN shares USING (group_id, share_index)
-     WHERE dues.user_id = ?1 AND paid_amount > 0 AND won_round_id IS NULL)
+     WHERE user_id = ?1 AND paid_amount > 0 AND (+group_id, +share_index) IN (
+         SELECT group_id, share_index FROM memberships CROSS JOIN shares USING (group_id, user_id)
+         WHERE user_id = ?1 AND status = 'active' AND won_round_id IS NULL))
         AS "total_saved!: Santim",
 
     (SELECT coalesce(sum(captured_amount - refund_amount), 0) FROM payments
@@ -47,7 +48,7 @@ SELECT
      FROM (SELECT group_id, round_number, due_date, overdue_at, count(*) AS share_count,
                   sum(paid_amount) AS paid_amount, sum(amount - paid_amount) AS balance
            FROM dues WHERE user_id = ?1 AND dues.paid_amount < amount
-           GROUP BY due_date, group_id ORDER BY overdue_at > ?2, due_date, group_id LIMIT 5))
+           GROUP BY due_date, group_id ORDER BY due_date, group_id LIMIT 5))
         AS "next_dues!: Json<Vec<NextDueRow>>",
 
     (SELECT json_group_array(json_object(
