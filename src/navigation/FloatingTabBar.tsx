@@ -1,3 +1,4 @@
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
@@ -24,11 +25,12 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const styles = useStyles();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const { colors } = useTheme();
+  const isSmallScreen = useIsSmallScreen();
 
   return (
     <View
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
-      style={styles.container}
+      style={[styles.container, { paddingHorizontal: isSmallScreen ? spacing.sm : spacing.lg }]}
     >
       {/* Fades out the content that scrolls behind and below the bar. */}
       <LinearGradient
@@ -87,7 +89,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 }
 
 const useStyles = createStyles(({ colors, isDark }) => ({
-  container: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: spacing.lg },
+  container: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: {
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,
@@ -97,11 +99,8 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     backgroundColor: colors.card,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
-  // A long label takes width from the short ones on a narrow screen.
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '17%',
+    flex: 1,
     minHeight: 64,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { spacing } from '@/theme';
 
 import { Card } from './Card';
 import { Text } from './Text';
 
-const COLUMN_GAP_PERCENT = 5;
 /** With a longer value, the columns share the width by their content instead of equally. */
 const MAX_COLUMN_VALUE_LENGTH = 12;
 
@@ -25,7 +25,8 @@ interface StatisticsProps {
 export function Statistics({ items, variant = 'onBrand' }: StatisticsProps): ReactElement {
   const isOnBrand = variant === 'onBrand';
   const align = variant === 'card' ? 'center' : 'left';
-  const columnWidth = `${Math.floor(100 / items.length) - COLUMN_GAP_PERCENT}%` as const;
+  const gapPercent = useIsSmallScreen() ? 5 : 2;
+  const columnWidth = `${Math.floor(100 / items.length) - gapPercent}%` as const;
   const hasLongValue = items.some(({ value }) => value.length > MAX_COLUMN_VALUE_LENGTH);
 
   // The last column takes only the width that it needs, so that the row wraps as late as possible.
