@@ -35,6 +35,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'test/flows', testMatch: '*.flow.ts' },
     { name: 'screenshots', testDir: 'test/screenshots', testMatch: '*.scenario.ts' },
+    { name: 'benchmarks', testDir: 'test/benchmarks', testMatch: '*.benchmark.ts' },
   ],
   webServer: {
     command: `npm run preview -- --port ${METRO_PORT}`,

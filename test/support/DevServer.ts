@@ -1,5 +1,5 @@
 import type { ChildProcess } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -7,6 +7,8 @@ import { spawnDevServer, stopProcess } from '../../dev/devServerProcess';
 
 interface DevServerOptions {
   hasDemoData?: boolean;
+  /** A database to start from. The server works on a copy. */
+  databasePath?: string;
 }
 
 export interface LoggedPush {
@@ -26,7 +28,7 @@ export class DevServer {
 
   /** After `stop`, starts again with the same address and data. */
   async start(): Promise<void> {
-    this.dataDirectory ??= mkdtempSync(path.join(tmpdir(), 'zur-test-'));
+    this.dataDirectory ??= this.createDataDirectory();
     const port = this.baseUrl.split(':')[2] ?? '0';
     const commandArguments = ['--port', port, '--data-directory', this.dataDirectory];
     const outputLines: string[] = [];
@@ -40,6 +42,14 @@ export class DevServer {
     } catch (error) {
       throw new Error(`${String(error)}\n${outputLines.join('\n')}`);
     }
+  }
+
+  private createDataDirectory(): string {
+    const dataDirectory = mkdtempSync(path.join(tmpdir(), 'zur-test-'));
+    if (this.options.databasePath) {
+      copyFileSync(this.options.databasePath, path.join(dataDirectory, 'zur.db'));
+    }
+    return dataDirectory;
   }
 
   async stop(): Promise<void> {

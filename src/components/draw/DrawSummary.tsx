@@ -81,4 +81,4 @@ export function DrawSummary({
 }
 
 // The transparent header already ends in a margin.
-const styles = StyleSheet.create({ summary: { marginTop: -spacing.lg } });
+const styles = StyleSheet.create({ summary: { marginTop: -spacing.xs } });
