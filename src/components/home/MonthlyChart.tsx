@@ -82,7 +82,8 @@ export function MonthlyChart({ months }: { months: MonthlyAmount[] }): ReactElem
                 barPercentage: width / months.length / 2 / BASE_BAR_WIDTH,
                 barRadius: 6,
                 formatTopBarValue: (santim) => (santim > 0 ? formatBarValue(t, santim) : ''),
-                propsForLabels: { fontFamily: fontFamilies.regular },
+                // The labels are not rotated, and react-native-svg has deprecated `origin`.
+                propsForLabels: { fontFamily: fontFamilies.regular, origin: undefined },
                 propsForTopLabels: { fontFamily: fontFamilies.semibold, dy: VALUE_LABEL_OFFSET },
               }}
             />
