@@ -7,8 +7,6 @@ import { spawnDevServer, stopProcess } from '../../dev/devServerProcess';
 
 interface DevServerOptions {
   hasDemoData?: boolean;
-  /** A database to start from. The server works on a copy. */
-  databasePath?: string;
 }
 
 export interface LoggedPush {
@@ -28,7 +26,7 @@ export class DevServer {
 
   /** After `stop`, starts again with the same address and data. */
   async start(): Promise<void> {
-    this.dataDirectory ??= this.createDataDirectory();
+    this.dataDirectory ??= mkdtempSync(path.join(tmpdir(), 'zur-test-'));
     const port = this.baseUrl.split(':')[2] ?? '0';
     const commandArguments = ['--port', port, '--data-directory', this.dataDirectory];
     const outputLines: string[] = [];
@@ -44,18 +42,19 @@ export class DevServer {
     }
   }
 
-  private createDataDirectory(): string {
-    const dataDirectory = mkdtempSync(path.join(tmpdir(), 'zur-test-'));
-    if (this.options.databasePath) {
-      copyFileSync(this.options.databasePath, path.join(dataDirectory, 'zur.db'));
-    }
-    return dataDirectory;
-  }
-
   async stop(): Promise<void> {
     if (this.child) {
       await stopProcess(this.child, 'SIGKILL');
     }
+  }
+
+  /** Restarts the running server on a copy of the synthetic database at `databasePath`. */
+  async replaceDatabase(databasePath: string): Promise<void> {
+    await this.stop();
+    const copyPath = path.join(this.dataDirectory!, 'zur.db');
+    rmSync(`${copyPath}-wal`, { force: true });
+    copyFileSync(databasePath, copyPath);
+    await this.start();
   }
 
   async dispose(): Promise<void> {
