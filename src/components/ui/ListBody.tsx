@@ -15,15 +15,7 @@ import { spacing, useTheme } from '@/theme';
 import { Button } from './Button';
 import { ListCardItem } from './Card';
 import { useBodyScrollProps, type RefreshHandler } from './useBodyScrollProps';
-
-/** The part of a `useInfiniteQuery` result that loads further pages. */
-interface Pagination {
-  hasNextPage: boolean;
-  isFetching: boolean;
-  isFetchingNextPage: boolean;
-  isFetchNextPageError: boolean;
-  fetchNextPage: () => Promise<unknown>;
-}
+import { type Pagination, useNextPageLoader } from './useNextPageLoader';
 
 interface SharedListProps {
   onRefresh?: RefreshHandler;
@@ -60,19 +52,18 @@ function useListProps(
 ): ReturnType<typeof useBodyScrollProps> &
   Pick<
     FlatListProps<unknown>,
-    'ListHeaderComponentStyle' | 'ListFooterComponent' | 'onEndReached'
+    'ListHeaderComponentStyle' | 'ListFooterComponent' | 'onEndReached' | 'onEndReachedThreshold'
   > {
   const scrollProps = useBodyScrollProps(onRefresh);
+  const loadNextPage = useNextPageLoader(pagination);
   return {
     ...scrollProps,
     contentContainerStyle: [scrollProps.contentContainerStyle, styles.content],
     ListHeaderComponentStyle: styles.header,
     ListFooterComponent: pagination && <NextPageStatus pagination={pagination} />,
-    onEndReached: () => {
-      if (pagination?.hasNextPage && !pagination.isFetching && !pagination.isFetchNextPageError) {
-        void pagination.fetchNextPage();
-      }
-    },
+    onEndReached: loadNextPage,
+    // In screens. The default is 2 points, which shows a spinner at the end of every page.
+    onEndReachedThreshold: 1,
   };
 }
 
