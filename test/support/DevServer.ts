@@ -89,8 +89,10 @@ export class DevServer {
     await this.sendControl('POST', '/dev/reviewers', { phone });
   }
 
-  async confirmPayment(providerRef: string): Promise<void> {
-    await this.sendControl('POST', `/dev/provider/${providerRef}/confirm`);
+  /** `capturedAmount` is in santim, and defaults to the requested amount. */
+  async confirmPayment(providerRef: string, capturedAmount?: number): Promise<void> {
+    const query = capturedAmount === undefined ? '' : `?capturedAmount=${capturedAmount}`;
+    await this.sendControl('POST', `/dev/provider/${providerRef}/confirm${query}`);
   }
 
   async failPayment(providerRef: string): Promise<void> {
