@@ -21,9 +21,15 @@ CREATE TABLE groups (
     terms_version INTEGER NOT NULL DEFAULT 1,
     created_at INTEGER NOT NULL,
     -- When the group last entered the review queue.
-    submitted_at INTEGER
+    submitted_at INTEGER,
+    -- Of the request that created the group, if it had an Idempotency-Key.
+    idempotency_key TEXT,
+    request_hash TEXT,
+    CHECK ((idempotency_key IS NULL) = (request_hash IS NULL))
 ) STRICT;
 
+CREATE UNIQUE INDEX groups_by_idempotency_key ON groups (organizer_id, idempotency_key)
+    WHERE idempotency_key IS NOT NULL;
 CREATE INDEX discoverable_groups ON groups (id, cycle, share_amount, total_shares, search_name)
     WHERE status = 'open' AND verified;
 CREATE INDEX groups_awaiting_review ON groups (submitted_at, id) WHERE status = 'pendingReview';
