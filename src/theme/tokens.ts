@@ -19,6 +19,7 @@ export const typography = {
   title: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 30 },
   heading: { fontFamily: fontFamilies.semibold, fontSize: 17, lineHeight: 24 },
   label: { fontFamily: fontFamilies.semibold, fontSize: 15, lineHeight: 22 },
+  compactLabel: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 19 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 22 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 19 },
   badge: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 18 },

@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Group } from '@/api/generated/types.gen';
 import { Banner, Card, Row, Stack, Text, Tile } from '@/components/ui';
-import { countCharacters, formatMemberName, getInitials } from '@/utils/text';
-
-/** The header can truncate a longer name on a narrow screen. */
-const MAX_HEADER_NAME_LENGTH = 24;
+import { formatMemberName, getInitials } from '@/utils/text';
 
 export function AboutCard({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
@@ -14,9 +11,6 @@ export function AboutCard({ group }: { group: Group }): ReactElement {
 
   return (
     <Card>
-      {countCharacters(group.name) > MAX_HEADER_NAME_LENGTH && (
-        <Text variant="heading">{group.name}</Text>
-      )}
       <Row>
         <Tile label={getInitials(organizerName, 2)} isRound />
         <Stack gap="none" isFlexible>

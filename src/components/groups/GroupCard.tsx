@@ -25,6 +25,8 @@ import { GroupProgress } from './GroupProgress';
 import { GroupStatusBadge, VerifiedBadge } from './GroupStatusBadge';
 import { GroupTile } from './GroupTile';
 
+const LONG_NAME_LENGTH = 20;
+
 function buildStatistics(t: TFunction, group: Group): Statistic[] {
   const pot = { label: t('groups.terms.pot'), value: formatMoney(t, group.potAmount) };
   if (group.myDues) {
@@ -72,7 +74,10 @@ export function GroupCard({ group, onPress }: GroupCardProps): ReactElement {
       <Row align="flex-start">
         <GroupTile name={group.name} cycle={group.cycle} />
         <Row isFlexible isWrapping gap="xs" justify="space-between">
-          <Stack gap="none" style={styles.titles}>
+          <Stack
+            gap="none"
+            style={[styles.titles, group.name.length > LONG_NAME_LENGTH && styles.longTitles]}
+          >
             <Text variant="label">{group.name}</Text>
             <Text variant="caption" color="muted">
               {joinDetails(
@@ -137,7 +142,8 @@ export function GroupCardSkeleton({ cardCount = 3 }: { cardCount?: number }): Re
 }
 
 const styles = StyleSheet.create({
-  // The badge moves under the name when less than this width would be left for it.
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  // The badge moves under the titles rather than make them wrap. A long name wraps beside it.
+  titles: { flexGrow: 1, flexShrink: 1 },
+  longTitles: { flexBasis: 144 },
   drawDate: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { User } from '@/api/generated/types.gen';
-import { Card, Header, IconButton, Row, Stack, Text, Tile } from '@/components/ui';
+import { Card, getTitleVariant, Header, IconButton, Row, Stack, Text, Tile } from '@/components/ui';
 import { MAX_CHROME_FONT_SCALE } from '@/theme';
 import { formatPhone } from '@/utils/phone';
 import { getInitials } from '@/utils/text';
@@ -22,9 +22,8 @@ export function SettingsHeader({ user, onEditName }: SettingsHeaderProps): React
             <Tile tone="highlight" size={48} isRound label={getInitials(user.displayName, 2)} />
             <Stack gap="none" isFlexible>
               <Text
-                variant="heading"
+                variant={getTitleVariant(user.displayName, 'heading')}
                 color="onBrand"
-                numberOfLines={2}
                 maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
               >
                 {user.displayName}

@@ -3,12 +3,25 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { brandColors, MAX_CHROME_FONT_SCALE, MIN_TARGET_SIZE, spacing } from '@/theme';
+import {
+  brandColors,
+  MAX_CHROME_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  spacing,
+  type TextVariant,
+} from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { WovenBand } from './WovenBand';
+
+const LONG_TITLE_LENGTH = 30;
+
+/** A long name is shown whole, in a smaller size that leaves room for the content below it. */
+export function getTitleVariant(title: string, regularVariant: TextVariant): TextVariant {
+  return title.length > LONG_TITLE_LENGTH ? 'compactLabel' : regularVariant;
+}
 
 interface HeaderProps {
   /** Without a title there is no title row, and `children` fill the header. */
@@ -48,9 +61,8 @@ export function Header({
           <Stack gap="none" isFlexible>
             <Text
               role="heading"
-              variant={onBack ? 'heading' : 'title'}
+              variant={getTitleVariant(title, onBack ? 'heading' : 'title')}
               color="onBrand"
-              numberOfLines={2}
               maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             >
               {title}
@@ -59,7 +71,6 @@ export function Header({
               <Text
                 variant="caption"
                 color="onBrandMuted"
-                numberOfLines={2}
                 maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
               >
                 {subtitle}

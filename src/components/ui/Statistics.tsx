@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
-import { spacing } from '@/theme';
+import { MAX_CHROME_FONT_SCALE, spacing } from '@/theme';
 
 import { Card } from './Card';
 import { Text } from './Text';
-
-/** With a longer value, the columns share the width by their content instead of equally. */
-const MAX_COLUMN_VALUE_LENGTH = 12;
+import { COLUMN_GAP, useColumnLayout } from './useColumnLayout';
 
 export interface Statistic {
   label: string;
@@ -21,28 +18,40 @@ interface StatisticsProps {
   variant?: 'onBrand' | 'card' | 'plain';
 }
 
-/** Labelled figures side by side. Figures that do not fit move to another line. */
+/** Labelled figures side by side. If they do not fit, each takes a line, or half in a `card`. */
 export function Statistics({ items, variant = 'onBrand' }: StatisticsProps): ReactElement {
+  const { layout, measureRow, measureText } = useColumnLayout(items.length);
   const isOnBrand = variant === 'onBrand';
-  const align = variant === 'card' ? 'center' : 'left';
-  const gapPercent = useIsSmallScreen() ? 5 : 2;
-  const columnWidth = `${Math.floor(100 / items.length) - gapPercent}%` as const;
-  const hasLongValue = items.some(({ value }) => value.length > MAX_COLUMN_VALUE_LENGTH);
+  const maxFontSizeMultiplier = variant === 'plain' ? undefined : MAX_CHROME_FONT_SCALE;
 
-  // The last column takes only the width that it needs, so that the row wraps as late as possible.
-  function getItemStyle(index: number): ViewStyle {
-    if (variant === 'card' || hasLongValue) return { flexGrow: 1 };
-    return index < items.length - 1 ? { minWidth: columnWidth } : {};
+  function getItemStyle(index: number): StyleProp<ViewStyle> {
+    if (variant === 'card') return [styles.centered, layout === 'stacked' && styles.halfLine];
+    if (layout === 'stacked') return styles.line;
+    if (index === items.length - 1) return styles.lastColumn;
+    return [
+      styles.column,
+      layout === 'equal' ? { minWidth: `${100 / items.length}%` } : styles.fitted,
+    ];
   }
 
   const row = (
-    <View style={styles.row}>
+    <View onLayout={measureRow} style={[styles.row, layout === 'stacked' && styles.wrapping]}>
       {items.map(({ label, value }, index) => (
-        <View key={label} accessible style={[styles.item, getItemStyle(index)]}>
-          <Text variant="caption" color={isOnBrand ? 'onBrandMuted' : 'muted'} align={align}>
+        <View key={index} accessible style={getItemStyle(index)}>
+          <Text
+            variant="caption"
+            color={isOnBrand ? 'onBrandMuted' : 'muted'}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            onLayout={(event) => measureText(event, index, 'label')}
+          >
             {label}
           </Text>
-          <Text variant="label" color={isOnBrand ? 'onBrand' : 'default'} align={align}>
+          <Text
+            variant="label"
+            color={isOnBrand ? 'onBrand' : 'default'}
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            onLayout={(event) => measureText(event, index, 'value')}
+          >
             {value}
           </Text>
         </View>
@@ -55,7 +64,20 @@ export function Statistics({ items, variant = 'onBrand' }: StatisticsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
-  item: { maxWidth: '100%' },
+  row: { flexDirection: 'row', rowGap: spacing.xs },
+  wrapping: { flexWrap: 'wrap' },
+  column: { alignItems: 'flex-start', paddingRight: COLUMN_GAP },
+  lastColumn: { alignItems: 'flex-start' },
+  fitted: { flexGrow: 1 },
+  centered: { flexGrow: 1, alignItems: 'center' },
+  halfLine: { width: '50%' },
+  line: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   card: { paddingHorizontal: spacing.sm, paddingVertical: 10, borderWidth: 0 },
 });
