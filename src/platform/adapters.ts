@@ -28,7 +28,7 @@ export interface AppSwitcherAdapter {
 export interface ClockAdapter {
   /** Epoch milliseconds. The phone's holder can change this clock. */
   getWallTime(): number;
-  /** Milliseconds since an arbitrary origin. It never decreases, and can pause in deep sleep. */
+  /** Milliseconds since an arbitrary origin. It never decreases, and pauses while the phone sleeps. */
   getMonotonicTime(): number;
 }
 

@@ -1,7 +1,7 @@
 export const LOCK_TIMEOUT_MS = 5 * 60_000;
 
-/** Allows for network time corrections, which move the wall clock by a few seconds at most. */
-const CLOCK_CORRECTION_TOLERANCE_MS = 5_000;
+/** Allows for the time between two readings, and is too small to hit by setting a clock by hand. */
+const CLOCK_AGREEMENT_TOLERANCE_MS = 100;
 
 export interface ClockReading {
   wallTime: number;
@@ -9,14 +9,16 @@ export interface ClockReading {
 }
 
 /**
- * The wall clock can be changed and the monotonic clock pauses in deep sleep, so either may report
- * the timeout. A wall clock that fell behind the monotonic one was moved back, which also counts.
+ * The wall clock can be changed and the monotonic clock pauses while the phone sleeps, so either can
+ * understate the time in the background. It is known to be short only when both agree.
  */
-export function hasLockTimeoutElapsed(start: ClockReading, end: ClockReading): boolean {
+export function checkLockTimeout(
+  start: ClockReading,
+  end: ClockReading,
+): 'elapsed' | 'notElapsed' | 'unknown' {
   const wallElapsedMs = end.wallTime - start.wallTime;
   const monotonicElapsedMs = end.monotonicTime - start.monotonicTime;
-  return (
-    Math.max(wallElapsedMs, monotonicElapsedMs) >= LOCK_TIMEOUT_MS ||
-    wallElapsedMs < monotonicElapsedMs - CLOCK_CORRECTION_TOLERANCE_MS
-  );
+  if (Math.max(wallElapsedMs, monotonicElapsedMs) >= LOCK_TIMEOUT_MS) return 'elapsed';
+  const differenceMs = Math.abs(wallElapsedMs - monotonicElapsedMs);
+  return differenceMs <= CLOCK_AGREEMENT_TOLERANCE_MS ? 'notElapsed' : 'unknown';
 }

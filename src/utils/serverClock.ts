@@ -1,12 +1,19 @@
 const TICK_INTERVAL_MS = 250;
 
 let offsetMs = 0;
+let lastServerTime = 0;
 let tickTimer: ReturnType<typeof setInterval> | undefined;
 const listeners = new Set<() => void>();
 
 /** Records how far the phone's clock is from `serverTime`, taken from a response just received. */
 export function recordServerTime(serverTime: string): void {
-  offsetMs = Date.parse(serverTime) - Date.now();
+  lastServerTime = Date.parse(serverTime);
+  offsetMs = lastServerTime - Date.now();
+}
+
+/** Returns the last recorded time, in which the phone's clock has no part, or 0 if there is none. */
+export function getLastServerTime(): number {
+  return lastServerTime;
 }
 
 /** Converts a time read from the phone's clock to the server's clock. */

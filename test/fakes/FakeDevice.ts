@@ -111,4 +111,10 @@ export class FakeDevice implements Adapters {
     this.monotonicClockOffsetMs += minuteCount * 60_000;
     this.appState.emit('active');
   }
+
+  /** Brings the app back from a sleep, after which the wall clock reads `minuteCount` minutes more. */
+  wakeAfterWallClockMinutes(minuteCount: number): void {
+    this.wallClockOffsetMs += minuteCount * 60_000;
+    this.appState.emit('active');
+  }
 }

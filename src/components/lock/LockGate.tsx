@@ -1,10 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { BrandBackground, SheetOverlayContext } from '@/components/ui';
 import { useAutoLock } from '@/hooks/lock/useAutoLock';
 import { CoveredContext } from '@/hooks/useIsCovered';
 import { useAppSelector } from '@/store/store';
+import { brandColors } from '@/theme';
 
 interface LockGateProps {
   lockScreen: ReactNode;
@@ -13,12 +15,14 @@ interface LockGateProps {
 
 /** Covers `children` while the app is locked. They stay mounted, so typed text and links survive. */
 export function LockGate({ lockScreen, children }: LockGateProps): ReactElement {
-  const isInBackground = useAutoLock();
+  const { t } = useTranslation();
+  const { isInactive, isVerifying } = useAutoLock();
   const isLocked = useAppSelector((state) => state.lock.isLocked);
-  const backgroundCover = isInBackground && <BrandBackground />;
+  const isHidden = isLocked || isVerifying;
+  const inactiveCover = isInactive && <BrandBackground />;
 
   useEffect(() => {
-    if (!isLocked) return undefined;
+    if (!isHidden) return undefined;
     Keyboard.dismiss();
     // Otherwise Android's back button would pop the hidden screens.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -26,20 +30,31 @@ export function LockGate({ lockScreen, children }: LockGateProps): ReactElement 
       return true;
     });
     return () => subscription.remove();
-  }, [isLocked]);
+  }, [isHidden]);
 
   return (
     <>
       <View
-        aria-hidden={isLocked}
+        aria-hidden={isHidden}
         collapsable={false}
-        style={[styles.content, isLocked && styles.hidden]}
+        style={[styles.content, isHidden && styles.hidden]}
       >
-        <CoveredContext value={isLocked}>
-          <SheetOverlayContext value={backgroundCover}>{children}</SheetOverlayContext>
+        <CoveredContext value={isHidden}>
+          <SheetOverlayContext value={inactiveCover}>{children}</SheetOverlayContext>
         </CoveredContext>
       </View>
-      {backgroundCover}
+      {inactiveCover}
+      {isVerifying && !isLocked && (
+        <View
+          accessible
+          aria-busy
+          aria-label={t('common.loading')}
+          style={[StyleSheet.absoluteFill, styles.progress]}
+        >
+          <BrandBackground />
+          <ActivityIndicator size="large" color={brandColors.gold} />
+        </View>
+      )}
       {isLocked && <View style={StyleSheet.absoluteFill}>{lockScreen}</View>}
     </>
   );
@@ -48,4 +63,5 @@ export function LockGate({ lockScreen, children }: LockGateProps): ReactElement 
 const styles = StyleSheet.create({
   content: { flex: 1 },
   hidden: { opacity: 0, pointerEvents: 'none' },
+  progress: { justifyContent: 'center' },
 });

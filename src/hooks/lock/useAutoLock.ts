@@ -1,24 +1,36 @@
 import { useEffect, useState } from 'react';
-import { useDispatch } from 'react-redux';
 
-import { getHealth } from '@/api/generated/sdk.gen';
-import { useApiClient } from '@/hooks/useApiClient';
+import { isServerTimeBefore } from '@/api/isServerTimeBefore';
+import { useServices } from '@/hooks/useServices';
 import { useAdapters } from '@/platform/AdaptersContext';
 import { lockApp } from '@/store/lockSlice';
 import { useAppSelector } from '@/store/store';
-import { type ClockReading, hasLockTimeoutElapsed, LOCK_TIMEOUT_MS } from '@/utils/lockTimeout';
-import { getServerTime } from '@/utils/serverClock';
+import { checkLockTimeout, type ClockReading, LOCK_TIMEOUT_MS } from '@/utils/lockTimeout';
+import { getLastServerTime } from '@/utils/serverClock';
+
+interface AutoLock {
+  /** True in the app switcher and in the background, where the content must be covered. */
+  isInactive: boolean;
+  /** True after a return, until the server's clock has decided whether to lock. */
+  isVerifying: boolean;
+}
+
+interface BackgroundStart extends ClockReading {
+  /** Received before the start, so it can only overstate the time in the background. */
+  lastServerTime: number;
+}
 
 /**
- * While the lock is enabled, hides the app in the app switcher and locks it after the timeout in the
- * background. Returns true in the background, when the content must be covered for the return.
+ * While the lock is enabled, hides the app in the app switcher, and locks it on each return unless
+ * the time in the background is known to be under the timeout.
  */
-export function useAutoLock(): boolean {
+export function useAutoLock(): AutoLock {
   const { appState, appSwitcher, clock } = useAdapters();
-  const client = useApiClient();
-  const dispatch = useDispatch();
+  const { client, store } = useServices();
   const isEnabled = useAppSelector((state) => state.lock.isEnabled);
-  const [isInBackground, setIsInBackground] = useState(false);
+  const [isInactive, setIsInactive] = useState(false);
+  // A second return can come before the first one's answer.
+  const [verificationCount, setVerificationCount] = useState(0);
 
   useEffect(() => {
     if (!isEnabled) return undefined;
@@ -28,37 +40,43 @@ export function useAutoLock(): boolean {
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    let backgroundStart: (ClockReading & { serverTime: number }) | null = null;
+    let backgroundStart: BackgroundStart | null = null;
 
     function readClocks(): ClockReading {
       return { wallTime: clock.getWallTime(), monotonicTime: clock.getMonotonicTime() };
     }
 
-    // After deep sleep, only the server can expose a wall clock that was moved back precisely.
-    async function lockIfServerTimeElapsed(startServerTime: number): Promise<void> {
-      await getHealth({ client, throwOnError: false });
-      if (getServerTime() - startServerTime >= LOCK_TIMEOUT_MS) dispatch(lockApp());
+    async function lockUnlessServerTimeBefore(deadline: number): Promise<void> {
+      setVerificationCount((count) => count + 1);
+      if (!(await isServerTimeBefore(client, deadline))) store.dispatch(lockApp());
+      setVerificationCount((count) => count - 1);
+    }
+
+    function handleReturn(start: BackgroundStart): void {
+      // A late answer would otherwise lock the app again just after the member unlocks it.
+      if (store.getState().lock.isLocked) return;
+      const timeout = checkLockTimeout(start, readClocks());
+      if (timeout === 'elapsed') {
+        store.dispatch(lockApp());
+      } else if (timeout === 'unknown') {
+        void lockUnlessServerTimeBefore(start.lastServerTime + LOCK_TIMEOUT_MS);
+      }
     }
 
     const unsubscribe = appState.subscribe((status) => {
       if (status === 'background') {
-        backgroundStart ??= { ...readClocks(), serverTime: getServerTime() };
-        setIsInBackground(true);
+        backgroundStart ??= { ...readClocks(), lastServerTime: getLastServerTime() };
       } else if (status === 'active' && backgroundStart) {
-        if (hasLockTimeoutElapsed(backgroundStart, readClocks())) {
-          dispatch(lockApp());
-        } else {
-          void lockIfServerTimeElapsed(backgroundStart.serverTime);
-        }
+        handleReturn(backgroundStart);
         backgroundStart = null;
-        setIsInBackground(false);
       }
+      setIsInactive(status !== 'active');
     });
     return () => {
       unsubscribe();
-      setIsInBackground(false);
+      setIsInactive(false);
     };
-  }, [appState, client, clock, dispatch, isEnabled]);
+  }, [appState, client, clock, isEnabled, store]);
 
-  return isInBackground;
+  return { isInactive, isVerifying: verificationCount > 0 };
 }
