@@ -6,11 +6,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { LockGate } from '@/components/lock/LockGate';
+import { SessionEffects } from '@/components/session/SessionEffects';
 import { ToastProvider } from '@/components/ui';
 import { useSessionStatus } from '@/hooks/auth/useSessionStatus';
 import { useRestoreLanguage } from '@/hooks/useLanguage';
 import { ServicesContext } from '@/hooks/useServices';
-import { useSessionEffects } from '@/hooks/useSessionEffects';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Adapters } from '@/platform/adapters';
 import { AdaptersContext } from '@/platform/AdaptersContext';
@@ -63,9 +63,4 @@ function AppContent(): ReactElement | null {
       </ToastProvider>
     </LockGate>
   );
-}
-
-function SessionEffects(): null {
-  useSessionEffects();
-  return null;
 }

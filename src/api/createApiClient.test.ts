@@ -3,7 +3,7 @@ import { createServer, type IncomingMessage, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
-import { REFRESH_TOKEN_KEY } from '@/platform/storageKeys';
+import { TOKENS_KEY } from '@/platform/storageKeys';
 import { getServerTime, recordServerTime } from '@/utils/serverClock';
 
 import { FakeStorage } from '../../test/fakes/FakeStorage';
@@ -86,10 +86,10 @@ it('resends the same body after a refresh', async () => {
   expect(response.data).toEqual({ body: '{"amount":500}' });
 });
 
-it('stores the rotated refresh token', async () => {
+it('stores the rotated tokens', async () => {
   await sendRequest();
 
-  expect(await secureStorage.getItem(REFRESH_TOKEN_KEY)).toBe('new-refresh');
+  expect(await secureStorage.getItem(TOKENS_KEY)).toBe(JSON.stringify(NEW_TOKENS));
 });
 
 it("refreshes before sending when the token is about to expire on the server's clock", async () => {
@@ -139,7 +139,7 @@ it('does not store the tokens of a refresh that ends after sign-out', async () =
 
   await sendRequest();
 
-  expect(await secureStorage.getItem(REFRESH_TOKEN_KEY)).toBeNull();
+  expect(await secureStorage.getItem(TOKENS_KEY)).toBeNull();
 });
 
 it.each(['json', 'arraybuffer'])(

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '@/platform/adapters';
-import { REFRESH_TOKEN_KEY } from '@/platform/storageKeys';
+import { TOKENS_KEY } from '@/platform/storageKeys';
 import { getServerTime } from '@/utils/serverClock';
 
 import { getExpiryTime } from './accessToken';
@@ -13,7 +13,7 @@ export interface Tokens {
 }
 
 export interface TokenManager {
-  /** Reads the stored refresh token. Returns whether there is one. */
+  /** Reads the stored tokens. Returns whether there are any. */
   restoreTokens(): Promise<boolean>;
   setTokens(tokens: Tokens): Promise<void>;
   clearTokens(): Promise<void>;
@@ -31,9 +31,7 @@ interface TokenManagerOptions {
 }
 
 /** One object per sign-in, so that a refresh that outlives its session cannot affect the next. */
-interface Session {
-  accessToken?: string;
-  refreshToken: string;
+interface Session extends Tokens {
   pendingRefresh?: Promise<string>;
 }
 
@@ -52,12 +50,16 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
     return currentSession;
   }
 
+  function storeTokens(tokens: Tokens): Promise<void> {
+    return secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens));
+  }
+
   async function rotateTokens(session: Session): Promise<string> {
     try {
       const { accessToken, refreshToken } = await requestTokens(session.refreshToken);
       // Stored before use: once a successor is used, presenting the old token revokes the session.
       if (session === currentSession) {
-        await secureStorage.setItem(REFRESH_TOKEN_KEY, refreshToken);
+        await storeTokens({ accessToken, refreshToken });
       }
       Object.assign(session, { accessToken, refreshToken });
       return accessToken;
@@ -73,7 +75,7 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
 
   async function resolveAccessToken(isUsable: (accessToken: string) => boolean): Promise<string> {
     const session = requireSession();
-    if (session.accessToken && isUsable(session.accessToken)) {
+    if (isUsable(session.accessToken)) {
       return session.accessToken;
     }
     session.pendingRefresh ??= rotateTokens(session);
@@ -82,17 +84,17 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
 
   return {
     async restoreTokens() {
-      const refreshToken = await secureStorage.getItem(REFRESH_TOKEN_KEY);
-      currentSession = refreshToken ? { refreshToken } : null;
+      const storedTokens = await secureStorage.getItem(TOKENS_KEY);
+      currentSession = storedTokens ? (JSON.parse(storedTokens) as Tokens) : null;
       return currentSession !== null;
     },
     async setTokens({ accessToken, refreshToken }) {
       currentSession = { accessToken, refreshToken };
-      await secureStorage.setItem(REFRESH_TOKEN_KEY, refreshToken);
+      await storeTokens({ accessToken, refreshToken });
     },
     async clearTokens() {
       currentSession = null;
-      await secureStorage.removeItem(REFRESH_TOKEN_KEY);
+      await secureStorage.removeItem(TOKENS_KEY);
     },
     getAccessToken: () => resolveAccessToken(isFresh),
     replaceAccessToken: (refusedToken) => resolveAccessToken((token) => token !== refusedToken),

@@ -1,7 +1,7 @@
 import type { StorageAdapter } from './adapters';
 
-/** The only key in secure storage. */
-export const REFRESH_TOKEN_KEY = 'refreshToken';
+/** The only key in secure storage: both tokens as one JSON value, so that they change together. */
+export const TOKENS_KEY = 'tokens';
 
 export const USER_ID_KEY = 'userId';
 export const LOCK_ENABLED_KEY = 'isLockEnabled';

@@ -1,6 +1,6 @@
 import { type Page, test as baseTest } from '@playwright/test';
 
-import { LANGUAGE_KEY, REFRESH_TOKEN_KEY, USER_ID_KEY } from '@/platform/storageKeys';
+import { LANGUAGE_KEY, TOKENS_KEY, USER_ID_KEY } from '@/platform/storageKeys';
 
 import { DevServer } from './DevServer';
 import { createSession } from './members';
@@ -32,9 +32,9 @@ export async function openPreview(
     [`storage:${LANGUAGE_KEY}`]: 'en',
   };
   if (member) {
-    const { user, refreshToken } = await createSession(server, member.phone);
+    const { user, accessToken, refreshToken } = await createSession(server, member.phone);
     items[`storage:${USER_ID_KEY}`] = user.id;
-    items[`secure:${REFRESH_TOKEN_KEY}`] = refreshToken;
+    items[`secure:${TOKENS_KEY}`] = JSON.stringify({ accessToken, refreshToken });
   }
   // An empty page with the preview's origin gives access to its storage before the app loads.
   await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));

@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { i18n, type Language } from '@/i18n';
-import { LANGUAGE_KEY, REFRESH_TOKEN_KEY, USER_ID_KEY } from '@/platform/storageKeys';
+import { LANGUAGE_KEY, TOKENS_KEY, USER_ID_KEY } from '@/platform/storageKeys';
 
 import { FakeDevice } from '../fakes/FakeDevice';
 import { DevServer } from './DevServer';
@@ -35,9 +35,9 @@ export async function renderApp(
   { member, device = new FakeDevice(), language }: RenderAppOptions = {},
 ): Promise<FakeDevice> {
   if (member) {
-    const { user, refreshToken } = await createSession(server, member.phone);
+    const { user, accessToken, refreshToken } = await createSession(server, member.phone);
     await device.storage.setItem(USER_ID_KEY, user.id);
-    await device.secureStorage.setItem(REFRESH_TOKEN_KEY, refreshToken);
+    await device.secureStorage.setItem(TOKENS_KEY, JSON.stringify({ accessToken, refreshToken }));
   }
   if (language) {
     await device.storage.setItem(LANGUAGE_KEY, language);

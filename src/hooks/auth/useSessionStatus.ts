@@ -6,6 +6,6 @@ export type SessionStatus = 'restoring' | 'signedOut' | 'profileSetup' | 'signed
 
 export function useSessionStatus(): SessionStatus {
   const status = useAppSelector((state) => state.session.status);
-  const { data: user } = useCurrentUser();
+  const { data: user } = useCurrentUser({ isCacheOnly: true });
   return status === 'signedIn' && user?.displayName === '' ? 'profileSetup' : status;
 }

@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { LanguageSwitch } from '@/components/auth/LanguageSwitch';
 import { NameField } from '@/components/auth/NameField';
 import { Button, Field, Header, Row, Screen, ScrollBody, Stack, Text, Tile } from '@/components/ui';
+import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useNameForm } from '@/hooks/auth/useNameForm';
 import { getInitials } from '@/utils/text';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  // The refetch ends this screen if the name has since been set on another phone.
+  useCurrentUser();
   const form = useNameForm('');
   const initials = getInitials(form.name, 2);
 

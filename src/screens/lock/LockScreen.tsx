@@ -16,7 +16,7 @@ import { unlockApp } from '@/store/lockSlice';
 export function LockScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const phone = useCurrentUser().data?.phone;
+  const phone = useCurrentUser({ isCacheOnly: true }).data?.phone;
   const { isEnrolled, authenticate } = useBiometrics();
   const codeRequest = useRequestCode();
   const unlockWithCode = useUnlockWithCode();
