@@ -4,7 +4,8 @@ use std::convert::Infallible;
 use std::time::Duration;
 
 use actix_ws::{CloseReason, Closed, Message, MessageStream, Session};
-use tokio::time::{Instant, MissedTickBehavior, interval_at, timeout};
+use futures_util::StreamExt;
+use tokio::time::timeout;
 use uuid::Uuid;
 
 use super::events::{SocketCommand, SocketEvent};
@@ -15,7 +16,7 @@ use crate::rounds::queries::find_next_draw;
 
 /// Shorter than the idle timeouts of carriers' NAT gateways.
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(25);
-const MAX_SILENCE_DURATION: Duration = Duration::from_secs(60);
+const MAX_UNANSWERED_PING_COUNT: u32 = 2;
 /// actix-ws waits without limit once its queue is full.
 const SEND_TIMEOUT: Duration = Duration::from_secs(10);
 
@@ -55,9 +56,12 @@ impl Connection {
         };
         self.send_event(&event).await?;
 
-        let mut last_message_at = Instant::now();
-        let mut heartbeat = interval_at(last_message_at + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);
-        heartbeat.set_missed_tick_behavior(MissedTickBehavior::Delay);
+        let mut heartbeat_ticks = self
+            .state
+            .gateways
+            .clock
+            .create_interval(HEARTBEAT_INTERVAL);
+        let mut unanswered_ping_count = 0;
         loop {
             tokio::select! {
                 biased;
@@ -67,14 +71,15 @@ impl Connection {
                 Some(json) = self.subscription.events.recv() => {
                     wait_for_send(self.sender.text(&*json)).await?;
                 }
-                _ = heartbeat.tick() => {
-                    if last_message_at.elapsed() > MAX_SILENCE_DURATION {
+                Some(()) = heartbeat_ticks.next() => {
+                    if unanswered_ping_count == MAX_UNANSWERED_PING_COUNT {
                         return Err(CloseCause::Unresponsive);
                     }
+                    unanswered_ping_count += 1;
                     self.send_heartbeat().await?;
                 }
                 message = messages.recv() => {
-                    last_message_at = Instant::now();
+                    unanswered_ping_count = 0;
                     let message = message.ok_or(CloseCause::ClosedByClient)?;
                     self.handle_message(message.map_err(|_| CloseCause::MessageInvalid)?).await?;
                 }

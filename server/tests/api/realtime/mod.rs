@@ -1,5 +1,6 @@
 mod connections;
 mod events;
+mod heartbeat;
 mod socket;
 
 pub use socket::TestSocket;

@@ -2,9 +2,11 @@ use std::time::Duration;
 
 use futures_util::{SinkExt, StreamExt};
 use serde_json::{Value, json};
+use tokio::io::AsyncReadExt;
 use tokio::net::TcpStream;
 use tokio::time::timeout;
 use tokio_tungstenite::tungstenite::client::ClientRequestBuilder;
+use tokio_tungstenite::tungstenite::protocol::frame::coding::OpCode;
 use tokio_tungstenite::tungstenite::{self, Message};
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
 use zur::domain::Timestamp;
@@ -74,6 +76,17 @@ impl TestSocket {
             Message::Close(Some(frame)) => frame.code.into(),
             message => panic!("expected a close frame, received {message:?}"),
         }
+    }
+
+    /// Returns the opcode and the payload of the next frame, which has at most 125 bytes. It reads
+    /// the TCP stream, because tungstenite answers each ping that it reads.
+    pub async fn receive_raw_frame(&mut self) -> (OpCode, Vec<u8>) {
+        let stream = self.0.get_mut();
+        let first_byte = timeout(RECEIVE_TIMEOUT, stream.read_u8()).await;
+        let opcode = OpCode::from(first_byte.expect("no frame arrived").unwrap() & 0x0F);
+        let mut payload = vec![0; stream.read_u8().await.unwrap().into()];
+        stream.read_exact(&mut payload).await.unwrap();
+        (opcode, payload)
     }
 
     /// Returns every event published so far, by reading up to a sentinel that it publishes itself.
