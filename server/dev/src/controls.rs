@@ -9,10 +9,10 @@ use serde_json::{Value, json};
 use zur::accounts::profile::set_role;
 use zur::audit::audit_ledger;
 use zur::auth::queries::find_or_insert_user;
-use zur::domain::{Language, PhoneNumber, Role, Timestamp};
+use zur::domain::{Language, PhoneNumber, Role, Santim, Timestamp};
 use zur::errors::{RequestError, Result};
 use zur::jobs::{Scheduler, run_all_jobs};
-use zur_test_support::ProviderBehavior;
+use zur_test_support::{ProviderBehavior, ProviderOutcome};
 
 use crate::saved_state::SavedState;
 use crate::server::DevServer;
@@ -119,20 +119,31 @@ enum WebhookAction {
     Fail,
 }
 
+#[derive(Deserialize)]
+#[serde(rename_all = "camelCase")]
+struct WebhookQuery {
+    /// For a confirmation. The default is the payment's amount.
+    captured_amount: Option<Santim>,
+}
+
 #[post("/provider/{provider_ref}/{action}")]
 async fn send_provider_webhook(
     server: Data<DevServer>,
     path: Path<(String, WebhookAction)>,
+    query: Query<WebhookQuery>,
 ) -> Result<Json<Value>> {
     let (provider_ref, action) = path.into_inner();
     let provider = &server.provider;
-    if provider.find_amount(&provider_ref).is_none() {
-        return Err(RequestError::NotFound.into());
-    }
-    let status = match action {
-        WebhookAction::Confirm => provider.confirm_payment(&provider_ref).await?,
-        WebhookAction::Fail => provider.fail_payment(&provider_ref).await?,
+    let amount = provider.find_amount(&provider_ref);
+    let amount = amount.ok_or(RequestError::NotFound)?;
+    let outcome = match action {
+        WebhookAction::Confirm => ProviderOutcome::Confirmed {
+            captured_amount: query.captured_amount.unwrap_or(amount),
+        },
+        WebhookAction::Fail => ProviderOutcome::Failed,
     };
+    provider.set_outcome(&provider_ref, outcome)?;
+    let status = provider.send_webhook(&provider_ref).await?;
     if !status.is_success() {
         return Err(anyhow::anyhow!("the webhook got status {status}").into());
     }
