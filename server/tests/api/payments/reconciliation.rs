@@ -1,5 +1,5 @@
 use chrono::TimeDelta;
-use serde_json::json;
+use serde_json::{Value, json};
 use zur_test_support::{ProviderBehavior, ProviderOutcome};
 
 use super::scenario::{INITIAL_BALANCES, Scenario};
@@ -9,33 +9,35 @@ const PAYMENT_LIFETIME: TimeDelta = TimeDelta::minutes(30);
 const CHECK_PERIOD: TimeDelta = TimeDelta::hours(72);
 const SECOND: TimeDelta = TimeDelta::seconds(1);
 
-#[tokio::test]
-async fn payment_stays_initiated_until_30_minutes_have_passed() {
+async fn create_initiated_payment() -> (Scenario, Value) {
     let scenario = Scenario::create().await;
     let payment = scenario.create_overdue_payment().await;
+    (scenario, payment)
+}
 
-    scenario
-        .app
-        .advance_time_and_run_jobs(PAYMENT_LIFETIME - SECOND)
-        .await;
-    assert_eq!(
-        scenario.reload_payment(&payment).await["status"],
-        "initiated"
-    );
-    scenario.app.advance_time_and_run_jobs(SECOND).await;
-    assert_eq!(scenario.reload_payment(&payment).await["status"], "expired");
+/// The provider has captured the payment, and its webhook is lost.
+async fn create_captured_payment() -> (Scenario, Value) {
+    let (scenario, payment) = create_initiated_payment().await;
+    scenario.capture_payment(&payment, 50_000);
+    (scenario, payment)
+}
+
+#[tokio::test]
+async fn payment_stays_initiated_until_30_minutes_have_passed() {
+    let (scenario, payment) = create_initiated_payment().await;
+
+    scenario.run_jobs_after(PAYMENT_LIFETIME - SECOND).await;
+    assert_eq!(scenario.get_status(&payment).await, "initiated");
+    scenario.run_jobs_after(SECOND).await;
+    assert_eq!(scenario.get_status(&payment).await, "expired");
     scenario.app.assert_ledger_is_clean().await;
 }
 
 #[tokio::test]
 async fn expiry_removes_the_allocations_and_notifies_once() {
-    let scenario = Scenario::create().await;
-    let payment = scenario.create_overdue_payment().await;
+    let (scenario, payment) = create_initiated_payment().await;
     for _ in 0..2 {
-        scenario
-            .app
-            .advance_time_and_run_jobs(PAYMENT_LIFETIME)
-            .await;
+        scenario.run_jobs_after(PAYMENT_LIFETIME).await;
     }
 
     assert_eq!(
@@ -55,10 +57,7 @@ async fn confirmation_after_expiry_is_credited_to_the_chosen_dues() {
     let scenario = Scenario::create().await;
     let body = json!({ "dueIds": [scenario.due_ids[2]] });
     let payment = scenario.payer.create_payment(body).await;
-    scenario
-        .app
-        .advance_time_and_run_jobs(PAYMENT_LIFETIME)
-        .await;
+    scenario.run_jobs_after(PAYMENT_LIFETIME).await;
 
     assert_eq!(
         scenario.confirm_payment(&payment).await["status"],
@@ -70,13 +69,8 @@ async fn confirmation_after_expiry_is_credited_to_the_chosen_dues() {
 
 #[tokio::test]
 async fn status_query_before_expiry_recovers_a_lost_confirmation() {
-    let scenario = Scenario::create().await;
-    let payment = scenario.create_overdue_payment().await;
-    scenario.capture_payment(&payment, 50_000);
-    scenario
-        .app
-        .advance_time_and_run_jobs(PAYMENT_LIFETIME)
-        .await;
+    let (scenario, _) = create_captured_payment().await;
+    scenario.run_jobs_after(PAYMENT_LIFETIME).await;
 
     assert_eq!(
         scenario.list_payment_notification_kinds().await,
@@ -87,31 +81,25 @@ async fn status_query_before_expiry_recovers_a_lost_confirmation() {
 
 #[tokio::test]
 async fn status_query_recovers_a_lost_failure() {
-    let scenario = Scenario::create().await;
-    let payment = scenario.create_overdue_payment().await;
+    let (scenario, payment) = create_initiated_payment().await;
     let provider_ref = get_string(&payment, "providerRef");
     let provider = &scenario.app.provider;
     provider
         .set_outcome(&provider_ref, ProviderOutcome::Failed)
         .unwrap();
-    scenario.app.advance_time_and_run_jobs(SECOND * 10).await;
+    scenario.run_jobs_after(SECOND * 10).await;
 
-    assert_eq!(scenario.reload_payment(&payment).await["status"], "failed");
+    assert_eq!(scenario.get_status(&payment).await, "failed");
     scenario.app.assert_ledger_is_clean().await;
 }
 
 #[tokio::test]
 async fn capture_during_a_provider_outage_is_credited_after_expiry() {
-    let scenario = Scenario::create().await;
-    let payment = scenario.create_overdue_payment().await;
-    scenario.capture_payment(&payment, 50_000);
+    let (scenario, _) = create_captured_payment().await;
     scenario.app.provider.set_behavior(ProviderBehavior::Fail);
-    scenario
-        .app
-        .advance_time_and_run_jobs(PAYMENT_LIFETIME)
-        .await;
+    scenario.run_jobs_after(PAYMENT_LIFETIME).await;
     scenario.app.provider.set_behavior(ProviderBehavior::Accept);
-    scenario.app.advance_time_and_run_jobs(CHECK_PERIOD).await;
+    scenario.run_jobs_after(CHECK_PERIOD).await;
 
     let kinds = scenario.list_payment_notification_kinds().await;
     assert_eq!(kinds, ["paymentExpired", "paymentConfirmed"]);
@@ -120,28 +108,20 @@ async fn capture_during_a_provider_outage_is_credited_after_expiry() {
 
 #[tokio::test]
 async fn failed_payment_is_still_checked() {
-    let scenario = Scenario::create().await;
-    let payment = scenario.create_overdue_payment().await;
+    let (scenario, payment) = create_initiated_payment().await;
     scenario.fail_payment(&payment).await;
     scenario.capture_payment(&payment, 50_000);
-    scenario
-        .app
-        .advance_time_and_run_jobs(PAYMENT_LIFETIME)
-        .await;
+    scenario.run_jobs_after(PAYMENT_LIFETIME).await;
 
-    assert_eq!(
-        scenario.reload_payment(&payment).await["status"],
-        "confirmed"
-    );
+    assert_eq!(scenario.get_status(&payment).await, "confirmed");
     scenario.app.assert_ledger_is_clean().await;
 }
 
 #[tokio::test]
 async fn status_queries_back_off() {
-    let scenario = Scenario::create().await;
-    scenario.create_overdue_payment().await;
+    let (scenario, _) = create_initiated_payment().await;
     for _ in 0..8 {
-        scenario.app.advance_time_and_run_jobs(SECOND * 10).await;
+        scenario.run_jobs_after(SECOND * 10).await;
     }
 
     // At 10, 20, 40 and 80 seconds.
@@ -151,16 +131,11 @@ async fn status_queries_back_off() {
 
 #[tokio::test]
 async fn status_queries_end_72_hours_after_expiry() {
-    let scenario = Scenario::create().await;
-    scenario.create_overdue_payment().await;
+    let (scenario, _) = create_initiated_payment().await;
     scenario
-        .app
-        .advance_time_and_run_jobs(PAYMENT_LIFETIME + CHECK_PERIOD)
+        .run_jobs_after(PAYMENT_LIFETIME + CHECK_PERIOD)
         .await;
-    scenario
-        .app
-        .advance_time_and_run_jobs(TimeDelta::days(1))
-        .await;
+    scenario.run_jobs_after(TimeDelta::days(1)).await;
 
     assert_eq!(scenario.app.provider.get_status_query_count(), 1);
     scenario.app.assert_ledger_is_clean().await;
@@ -170,10 +145,7 @@ async fn status_queries_end_72_hours_after_expiry() {
 async fn confirmed_payment_is_not_checked() {
     let scenario = Scenario::create().await;
     scenario.pay_amount(50_000).await;
-    scenario
-        .app
-        .advance_time_and_run_jobs(PAYMENT_LIFETIME)
-        .await;
+    scenario.run_jobs_after(PAYMENT_LIFETIME).await;
 
     assert_eq!(scenario.app.provider.get_status_query_count(), 0);
     scenario.app.assert_ledger_is_clean().await;
@@ -184,12 +156,9 @@ async fn payment_without_a_checkout_expires_without_a_status_query() {
     let scenario = Scenario::create().await;
     scenario.app.provider.set_behavior(ProviderBehavior::Fail);
     let payment = scenario.create_overdue_payment().await;
-    scenario
-        .app
-        .advance_time_and_run_jobs(PAYMENT_LIFETIME)
-        .await;
+    scenario.run_jobs_after(PAYMENT_LIFETIME).await;
 
-    assert_eq!(scenario.reload_payment(&payment).await["status"], "expired");
+    assert_eq!(scenario.get_status(&payment).await, "expired");
     assert_eq!(scenario.app.provider.get_status_query_count(), 0);
     scenario.app.assert_ledger_is_clean().await;
 }
@@ -200,13 +169,11 @@ const FAIL_RECEIPTS: &str = "
 
 #[tokio::test]
 async fn payment_whose_settlement_fails_is_not_queried_on_every_run() {
-    let scenario = Scenario::create().await;
-    let payment = scenario.create_overdue_payment().await;
-    scenario.capture_payment(&payment, 50_000);
+    let (scenario, _) = create_captured_payment().await;
     scenario.app.execute_sql(FAIL_RECEIPTS).await.unwrap();
 
     for _ in 0..3 {
-        scenario.app.advance_time_and_run_jobs(SECOND * 10).await;
+        scenario.run_jobs_after(SECOND * 10).await;
     }
 
     assert_eq!(scenario.app.provider.get_status_query_count(), 1);
@@ -215,20 +182,16 @@ async fn payment_whose_settlement_fails_is_not_queried_on_every_run() {
 
 #[tokio::test]
 async fn settlement_that_fails_at_the_last_check_is_retried() {
-    let scenario = Scenario::create().await;
+    let (scenario, payment) = create_captured_payment().await;
     let app = &scenario.app;
-    let payment = scenario.create_overdue_payment().await;
-    scenario.capture_payment(&payment, 50_000);
     app.execute_sql(FAIL_RECEIPTS).await.unwrap();
-    app.advance_time_and_run_jobs(PAYMENT_LIFETIME + CHECK_PERIOD)
+    scenario
+        .run_jobs_after(PAYMENT_LIFETIME + CHECK_PERIOD)
         .await;
 
     app.execute_sql("DROP TRIGGER fail_receipt").await.unwrap();
-    app.advance_time_and_run_jobs(TimeDelta::minutes(1)).await;
+    scenario.run_jobs_after(TimeDelta::minutes(1)).await;
 
-    assert_eq!(
-        scenario.reload_payment(&payment).await["status"],
-        "confirmed"
-    );
+    assert_eq!(scenario.get_status(&payment).await, "confirmed");
     app.assert_ledger_is_clean().await;
 }

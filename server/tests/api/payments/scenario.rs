@@ -74,6 +74,14 @@ impl Scenario {
         self.payer.get(&path).await.expect_success()
     }
 
+    pub async fn get_status(&self, payment: &Value) -> String {
+        get_string(&self.reload_payment(payment).await, "status")
+    }
+
+    pub async fn run_jobs_after(&self, duration: TimeDelta) {
+        self.app.advance_time_and_run_jobs(duration).await;
+    }
+
     /// Captures `captured_amount` at the provider without sending the webhook.
     pub fn capture_payment(&self, payment: &Value, captured_amount: i64) {
         let outcome = ProviderOutcome::Confirmed {
