@@ -8,6 +8,7 @@ import { addDays, toCalendarDate } from '@/utils/dates';
 import type { FakeDevice } from '../fakes/FakeDevice';
 import { createOpenGroup } from '../support/groups';
 import { createMember, createReviewer, type Member } from '../support/members';
+import { dropFirstResponse } from '../support/network';
 import { chooseGroupAction, openGroupAs, pickValue, typeText } from '../support/organizerScreens';
 import { renderApp, setUpDevServer } from '../support/renderApp';
 import { openTab, pressButton, pressButtonTwice } from '../support/screens';
@@ -136,6 +137,35 @@ describe('creating a group', () => {
     await pressButton('Create the group');
 
     await screen.findByText('Join code');
+    expect(await fetchMyGroups()).toMatchObject([{ name: 'Bole Neighbours' }]);
+  });
+});
+
+describe('after a lost response', () => {
+  beforeEach(async () => {
+    dropFirstResponse('/groups');
+    await openWizard();
+    await advanceToSummary();
+    await pressButton('Create the group');
+    await screen.findByText(/Zur can't be reached/);
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('opens the same group on a retry', async () => {
+    await pressButton('Create the group');
+
+    await screen.findByText('Join code');
+    expect(await fetchMyGroups()).toHaveLength(1);
+  });
+
+  it('creates no second group from changed values', async () => {
+    await openTab('Step 1 of 4: About');
+    await typeText('Group name', 'Piassa Savers');
+    await openTab('Step 4 of 4: Summary');
+    await pressButton('Create the group');
+
+    await screen.findByText(/Your earlier attempt went through/);
     expect(await fetchMyGroups()).toMatchObject([{ name: 'Bole Neighbours' }]);
   });
 });

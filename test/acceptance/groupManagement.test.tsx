@@ -139,6 +139,20 @@ describe('requests', () => {
     expect(await screen.findByText(/already been answered or withdrawn/)).toBeOnTheScreen();
   });
 
+  it('refuses to approve a share count that changed meanwhile, and shows the new one', async () => {
+    const group = await createOpenGroup(server, { organizer, maxSharesPerMember: 3 });
+    const { id } = await joinAs(member, group);
+    await openRequests(group);
+    await screen.findByRole('button', { name: 'Approve Dawit Alemu' });
+    const body = { shares: 3, termsVersion: 1 };
+    await changeShareCount({ client: member.client, path: { id }, body });
+    await pressButton('Approve Dawit Alemu');
+
+    expect(await screen.findByText(/This request has just changed/)).toBeOnTheScreen();
+    expect(screen.getByText(/3 shares/)).toBeOnTheScreen();
+    expect(await fetchGroup(group)).toMatchObject({ filledShareCount: 1 });
+  });
+
   it('keeps the list but disables the answers offline', async () => {
     const group = await createOpenGroup(server, { organizer });
     await joinAs(member, group);

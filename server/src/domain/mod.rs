@@ -5,6 +5,7 @@ pub mod deletion;
 pub mod draw;
 pub mod due;
 mod enums;
+pub mod idempotency;
 mod join_code;
 mod money;
 pub mod notification;

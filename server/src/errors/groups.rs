@@ -51,6 +51,9 @@ pub enum GroupError {
     AlreadyMember,
     #[error("the membership has no pending request")]
     RequestNotPending,
+    #[error("shares is not the request's current share count, {share_count}")]
+    #[serde(rename_all = "camelCase")]
+    RequestChanged { share_count: u32 },
     #[error("the membership has ended or is not yet approved")]
     MembershipNotActive,
     #[error("the organizer cannot leave or be removed; cancel the group instead")]

@@ -20,6 +20,7 @@ pub use self::records::RecordError;
 pub use self::request::RequestError;
 use crate::domain::PhoneError;
 use crate::domain::allocation::AllocationError;
+use crate::domain::idempotency::IdempotencyError;
 use crate::domain::one_time_code::OneTimeCodeError;
 use crate::domain::terms::TermsError;
 use crate::domain::text::TextError;
@@ -31,6 +32,7 @@ pub type Result<T, E = ApiError> = std::result::Result<T, E>;
 #[error(transparent)]
 pub enum ApiError {
     Request(#[from] RequestError),
+    Idempotency(#[from] IdempotencyError),
     Text(#[from] TextError),
     Phone(#[from] PhoneError),
     OneTimeCode(#[from] OneTimeCodeError),
@@ -69,6 +71,7 @@ impl ApiError {
             | Self::OneTimeCode(_)
             | Self::Terms(_)
             | Self::Allocation(_) => StatusCode::UNPROCESSABLE_ENTITY,
+            Self::Idempotency(_) => StatusCode::CONFLICT,
             Self::Request(error) => error.get_status_code(),
             Self::Account(error) => error.get_status_code(),
             Self::Group(error) => error.get_status_code(),

@@ -7,8 +7,6 @@ use utoipa::ToSchema;
 pub enum PaymentError {
     #[error("previewHash does not match the current split")]
     PreviewOutdated,
-    #[error("Idempotency-Key was already used with another request body")]
-    IdempotencyKeyReused,
     #[error("one payment covers at most {maximum_due_count} dues")]
     #[serde(rename_all = "camelCase")]
     TooManyDues { maximum_due_count: usize },
@@ -17,7 +15,7 @@ pub enum PaymentError {
 impl PaymentError {
     pub(super) fn get_status_code(&self) -> StatusCode {
         match self {
-            Self::PreviewOutdated | Self::IdempotencyKeyReused => StatusCode::CONFLICT,
+            Self::PreviewOutdated => StatusCode::CONFLICT,
             Self::TooManyDues { .. } => StatusCode::UNPROCESSABLE_ENTITY,
         }
     }

@@ -2,6 +2,7 @@ use sqlx::types::Json;
 use sqlx::{SqliteConnection, SqliteExecutor};
 use uuid::Uuid;
 
+use crate::domain::idempotency::{RecordedRequest, RequestFingerprint};
 use crate::domain::search::fold_search_text;
 use crate::domain::terms::GroupTerms;
 use crate::domain::{GroupStatus, JoinCode, Timestamp};
@@ -140,20 +141,39 @@ pub async fn find_group_id_by_join_code(
         .await
 }
 
+pub async fn find_request_by_key(
+    executor: impl SqliteExecutor<'_>,
+    organizer_id: Uuid,
+    idempotency_key: &str,
+) -> sqlx::Result<Option<RecordedRequest>> {
+    sqlx::query_as!(
+        RecordedRequest,
+        r#"SELECT id AS resource_id, request_hash AS "request_hash!" FROM groups
+           WHERE organizer_id = ? AND idempotency_key = ?"#,
+        organizer_id,
+        idempotency_key
+    )
+    .fetch_optional(executor)
+    .await
+}
+
+/// Returns false if the organizer already has a group with the key of `fingerprint`.
 pub async fn insert_group(
     connection: &mut SqliteConnection,
     group_id: Uuid,
     organizer_id: Uuid,
     state: &GroupState,
+    fingerprint: Option<&RequestFingerprint>,
     now: Timestamp,
-) -> sqlx::Result<()> {
+) -> sqlx::Result<bool> {
     let terms = &state.terms;
-    sqlx::query!(
+    let result = sqlx::query!(
         "INSERT INTO groups
              (id, organizer_id, created_at, name, search_name, description, cycle, share_amount,
               total_shares, max_shares_per_member, visibility, start_date, draw_time, timezone,
-              terms_version, status, join_code, submitted_at)
-         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+              terms_version, status, join_code, submitted_at, idempotency_key, request_hash)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+         ON CONFLICT (organizer_id, idempotency_key) WHERE idempotency_key IS NOT NULL DO NOTHING",
         group_id,
         organizer_id,
         now,
@@ -171,11 +191,13 @@ pub async fn insert_group(
         state.terms_version,
         state.status,
         state.join_code,
-        state.submitted_at
+        state.submitted_at,
+        fingerprint.map(|fingerprint| &fingerprint.idempotency_key),
+        fingerprint.map(|fingerprint| &fingerprint.request_hash)
     )
     .execute(connection)
     .await?;
-    Ok(())
+    Ok(result.rows_affected() == 1)
 }
 
 pub async fn update_group(

@@ -1,7 +1,7 @@
 //! Creating, submitting and cancelling a group, and its join code.
 
 use chrono::NaiveDate;
-use serde::Deserialize;
+use serde::{Deserialize, Serialize};
 use sqlx::SqliteConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -9,6 +9,7 @@ use uuid::Uuid;
 use super::access::require_organizer;
 use super::events::notify_members;
 use super::queries::{self, GroupRecord, GroupState};
+use crate::domain::idempotency::{IdempotencyError, RequestFingerprint};
 use crate::domain::notification::GroupEvent;
 use crate::domain::terms::{GroupTerms, check_start_date};
 use crate::domain::{
@@ -19,7 +20,7 @@ use crate::memberships::queries::{Membership, decline_requests, save_membership}
 use crate::memberships::rules::{check_can_take_membership, check_not_started};
 use crate::state::{AppState, WriteContext};
 
-#[derive(Debug, Clone, Deserialize, ToSchema)]
+#[derive(Debug, Clone, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct NewGroup {
     #[schema(min_length = 3, max_length = 60)]
@@ -45,8 +46,33 @@ pub struct NewGroup {
     pub is_draft: bool,
 }
 
-/// Returns the id of the new group.
-pub async fn create_group(state: &AppState, organizer_id: Uuid, group: NewGroup) -> Result<Uuid> {
+/// Returns the id of the new group, or on a replay of `idempotency_key` that of the first request.
+pub async fn create_group(
+    state: &AppState,
+    organizer_id: Uuid,
+    idempotency_key: Option<&str>,
+    group: NewGroup,
+) -> Result<Uuid> {
+    let fingerprint = idempotency_key.map(|key| RequestFingerprint::new(key, &group));
+    let outcome = record_group(state, organizer_id, fingerprint.clone(), group).await;
+    match (outcome, fingerprint) {
+        // A replay can be refused before its key is: the start date may have passed, or the first
+        // request may have reached the organizer's group limit.
+        (Err(error), Some(fingerprint)) => {
+            let (readers, key) = (&state.database.readers, &fingerprint.idempotency_key);
+            let recorded = queries::find_request_by_key(readers, organizer_id, key).await?;
+            Ok(fingerprint.resolve_replay(recorded.ok_or(error)?)?)
+        }
+        (outcome, _) => outcome,
+    }
+}
+
+async fn record_group(
+    state: &AppState,
+    organizer_id: Uuid,
+    fingerprint: Option<RequestFingerprint>,
+    group: NewGroup,
+) -> Result<Uuid> {
     let mut context = state.create_write_context();
     let terms = GroupTerms {
         name: group.name,
@@ -93,14 +119,18 @@ pub async fn create_group(state: &AppState, organizer_id: Uuid, group: NewGroup)
             if !group.is_draft {
                 publish_group(connection, &mut context, &mut group_state).await?;
             }
-            queries::insert_group(
+            let is_inserted = queries::insert_group(
                 connection,
                 group_id,
                 organizer_id,
                 &group_state,
+                fingerprint.as_ref(),
                 context.now,
             )
             .await?;
+            if !is_inserted {
+                return Err(IdempotencyError::IdempotencyKeyReused.into());
+            }
             save_membership(connection, &membership).await?;
             Ok(group_id)
         })

@@ -2,6 +2,7 @@
 
 mod authentication;
 mod health;
+mod idempotency_key;
 pub mod limits;
 pub mod openapi;
 mod pagination;
@@ -11,6 +12,7 @@ pub mod routes;
 pub mod server;
 
 pub use authentication::{CurrentUser, Reviewer, get_bearer_token};
+pub use idempotency_key::{find_idempotency_key, get_idempotency_key};
 pub use pagination::{Page, PageQuery};
 
 pub type State = actix_web::web::Data<crate::state::AppState>;

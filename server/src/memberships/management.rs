@@ -12,15 +12,19 @@ use crate::groups::events::notify_users;
 use crate::groups::queries::GroupRecord;
 use crate::state::AppState;
 
-/// Checks the shares again, since a request holds none.
+/// Checks the shares again, since a request holds none. `shown_share_count` is the requested count
+/// that the organizer saw.
 pub async fn approve_request(
     state: &AppState,
     user_id: Uuid,
     membership_id: Uuid,
+    shown_share_count: Option<u32>,
 ) -> Result<Membership> {
-    let event = GroupEvent::RequestApproved;
-    apply_decision(state, user_id, membership_id, event, |group, membership| {
+    let approve = move |group: &GroupRecord, membership: Membership| {
         let share_count = get_requested_share_count(&membership)?;
+        if shown_share_count.is_some_and(|shown_count| shown_count != share_count) {
+            return Err(GroupError::RequestChanged { share_count }.into());
+        }
         check_share_count(group, Some(membership), share_count)?;
         Ok(Membership {
             status: MembershipStatus::Active,
@@ -28,8 +32,9 @@ pub async fn approve_request(
             was_removed: false,
             ..membership
         })
-    })
-    .await
+    };
+    let event = GroupEvent::RequestApproved;
+    apply_decision(state, user_id, membership_id, event, approve).await
 }
 
 /// A member who asked for more shares keeps those that they hold.
@@ -87,7 +92,7 @@ async fn apply_decision(
     user_id: Uuid,
     membership_id: Uuid,
     event: GroupEvent,
-    decide: fn(&GroupRecord, Membership) -> Result<Membership>,
+    decide: impl FnOnce(&GroupRecord, Membership) -> Result<Membership> + Send + 'static,
 ) -> Result<Membership> {
     let mut context = state.create_write_context();
     state

@@ -1,7 +1,7 @@
 use actix_web::web::{Json, Path, Query};
 use actix_web::{HttpRequest, get, patch, post};
 use serde::Deserialize;
-use utoipa::ToSchema;
+use utoipa::{IntoParams, ToSchema};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
@@ -107,15 +107,23 @@ async fn leave_group(state: State, user: CurrentUser, id: Path<Uuid>) -> Result<
     service::leave_group(&state, user.id, *id).await.map(Json)
 }
 
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+struct ApprovalQuery {
+    /// The requested share count that the organizer was shown. Another is `request_changed`.
+    shares: Option<u32>,
+}
+
 /// Approve a request to join or to hold more shares.
-#[utoipa::path(operation_id = "approveRequest", tag = "memberships", responses((status = OK, body = Membership)))]
+#[utoipa::path(operation_id = "approveRequest", tag = "memberships", params(ApprovalQuery), responses((status = OK, body = Membership)))]
 #[post("/memberships/{id}/approve")]
 async fn approve_request(
     state: State,
     user: CurrentUser,
     id: Path<Uuid>,
+    query: Query<ApprovalQuery>,
 ) -> Result<Json<Membership>> {
-    management::approve_request(&state, user.id, *id)
+    management::approve_request(&state, user.id, *id, query.shares)
         .await
         .map(Json)
 }

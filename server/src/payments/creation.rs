@@ -1,7 +1,6 @@
 //! Records a payment, once per idempotency key, and opens its checkout.
 
 use serde::{Deserialize, Serialize};
-use sha2::{Digest, Sha256};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -10,6 +9,7 @@ use super::preview::{PaymentScope, plan_payment};
 use super::queries::{self, NewPayment};
 use super::settlement::{UnpaidOutcome, close_payment};
 use crate::domain::Santim;
+use crate::domain::idempotency::{IdempotencyError, RequestFingerprint};
 use crate::domain::payment_deadlines::get_next_check_time;
 use crate::errors::{PaymentError, Result};
 use crate::gateways::payment::InitiateError;
@@ -31,19 +31,20 @@ pub async fn create_payment(
     idempotency_key: &str,
     request: PaymentRequest,
 ) -> Result<Payment> {
-    let request_hash = hex::encode(Sha256::digest(serde_json::json!(request).to_string()));
-    let payment_id =
-        match record_payment(state, user_id, idempotency_key, &request_hash, request).await {
-            Ok((payment_id, amount)) => {
-                open_checkout(state, payment_id, user_id, amount).await?;
-                payment_id
-            }
-            // A replay always fails to record: either its key is taken, or the first request has
-            // changed the dues. Looking it up only now leaves no gap for a concurrent request.
-            Err(error) => find_replayed_payment(state, user_id, idempotency_key, &request_hash)
-                .await?
-                .ok_or(error)?,
-        };
+    let fingerprint = RequestFingerprint::new(idempotency_key, &request);
+    let payment_id = match record_payment(state, user_id, fingerprint.clone(), request).await {
+        Ok((payment_id, amount)) => {
+            open_checkout(state, payment_id, user_id, amount).await?;
+            payment_id
+        }
+        // A replay always fails to record: either its key is taken, or the first request has
+        // changed the dues. Looking it up only now leaves no gap for a concurrent request.
+        Err(error) => {
+            let readers = &state.database.readers;
+            let recorded = queries::find_request_by_key(readers, user_id, idempotency_key).await?;
+            fingerprint.resolve_replay(recorded.ok_or(error)?)?
+        }
+    };
     get_payment(state, user_id, payment_id).await
 }
 
@@ -52,8 +53,7 @@ pub async fn create_payment(
 async fn record_payment(
     state: &AppState,
     user_id: Uuid,
-    idempotency_key: &str,
-    request_hash: &str,
+    fingerprint: RequestFingerprint,
     request: PaymentRequest,
 ) -> Result<(Uuid, Santim)> {
     let mut context = state.create_write_context();
@@ -67,8 +67,7 @@ async fn record_payment(
     let payment = NewPayment {
         id: context.generate_id(),
         user_id,
-        idempotency_key: idempotency_key.to_owned(),
-        request_hash: request_hash.to_owned(),
+        fingerprint,
         amount: plan.amount,
         due_ids: plan.list_due_ids(),
         created_at: context.now,
@@ -78,26 +77,12 @@ async fn record_payment(
         .database
         .run_write_transaction(async move |connection| {
             if !queries::insert_payment(connection, &payment).await? {
-                return Err(PaymentError::IdempotencyKeyReused.into());
+                return Err(IdempotencyError::IdempotencyKeyReused.into());
             }
             queries::insert_allocations(connection, payment.id, &plan.allocated_dues).await?;
             Ok((payment.id, payment.amount))
         })
         .await
-}
-
-async fn find_replayed_payment(
-    state: &AppState,
-    user_id: Uuid,
-    idempotency_key: &str,
-    request_hash: &str,
-) -> Result<Option<Uuid>> {
-    match queries::find_request_by_key(&state.database.readers, user_id, idempotency_key).await? {
-        Some(request) if request.request_hash != request_hash => {
-            Err(PaymentError::IdempotencyKeyReused.into())
-        }
-        request => Ok(request.map(|request| request.payment_id)),
-    }
 }
 
 async fn open_checkout(

@@ -5,13 +5,13 @@ use sqlx::{SqliteConnection, SqliteExecutor};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::domain::idempotency::{RecordedRequest, RequestFingerprint};
 use crate::domain::{PaymentStatus, ReceiptNumber, Santim, Timestamp};
 
 pub struct NewPayment {
     pub id: Uuid,
     pub user_id: Uuid,
-    pub idempotency_key: String,
-    pub request_hash: String,
+    pub fingerprint: RequestFingerprint,
     pub amount: Santim,
     pub due_ids: Vec<Uuid>,
     pub created_at: Timestamp,
@@ -30,8 +30,8 @@ pub async fn insert_payment(
          ON CONFLICT (user_id, idempotency_key) DO NOTHING",
         payment.id,
         payment.user_id,
-        payment.idempotency_key,
-        payment.request_hash,
+        payment.fingerprint.idempotency_key,
+        payment.fingerprint.request_hash,
         payment.amount,
         Json(&payment.due_ids),
         payment.created_at,
@@ -42,11 +42,6 @@ pub async fn insert_payment(
     Ok(result.rows_affected() == 1)
 }
 
-pub struct RecordedRequest {
-    pub payment_id: Uuid,
-    pub request_hash: String,
-}
-
 pub async fn find_request_by_key(
     executor: impl SqliteExecutor<'_>,
     user_id: Uuid,
@@ -54,7 +49,7 @@ pub async fn find_request_by_key(
 ) -> sqlx::Result<Option<RecordedRequest>> {
     sqlx::query_as!(
         RecordedRequest,
-        "SELECT id AS payment_id, request_hash FROM payments
+        "SELECT id AS resource_id, request_hash FROM payments
          WHERE user_id = ? AND idempotency_key = ?",
         user_id,
         idempotency_key

@@ -9,9 +9,7 @@ use super::preview::{self, PaymentPreview, PaymentScope};
 use super::settlement::apply_provider_event;
 use crate::errors::{RequestError, Result};
 use crate::gateways::payment::WebhookError;
-use crate::http::{CurrentUser, State};
-
-const MAX_IDEMPOTENCY_KEY_LENGTH: usize = 128;
+use crate::http::{CurrentUser, State, get_idempotency_key};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -50,18 +48,6 @@ async fn create_payment(
     let idempotency_key = get_idempotency_key(&http_request)?;
     let payment = creation::create_payment(&state, user.id, idempotency_key, request).await?;
     Ok(HttpResponse::Created().json(payment))
-}
-
-fn get_idempotency_key(request: &HttpRequest) -> Result<&str, RequestError> {
-    let header_value = request.headers().get("Idempotency-Key");
-    header_value
-        .and_then(|value| value.to_str().ok())
-        .filter(|key| (1..=MAX_IDEMPOTENCY_KEY_LENGTH).contains(&key.len()))
-        .ok_or_else(|| RequestError::RequestInvalid {
-            reason: format!(
-                "Idempotency-Key must have 1 to {MAX_IDEMPOTENCY_KEY_LENGTH} ASCII characters"
-            ),
-        })
 }
 
 /// Get one of the member's payments.

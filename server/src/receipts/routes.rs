@@ -64,7 +64,7 @@ async fn download_receipt(
         .insert_header((CACHE_CONTROL, "no-store")))
 }
 
-/// Issue a statement. Its PDF is at `/receipts/{id}/pdf`.
+/// Issue a statement. Its PDF is at the receipt's `pdfPath`.
 #[utoipa::path(operation_id = "createStatement", tag = "records", responses((status = CREATED, body = Receipt)))]
 #[post("/statements")]
 async fn create_statement(

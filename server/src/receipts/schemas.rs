@@ -7,9 +7,12 @@ use crate::domain::{ReceiptKind, ReceiptNumber, Santim, Timestamp};
 use crate::ledger::lines::LedgerLine;
 
 #[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct Receipt {
     #[serde(flatten)]
     pub summary: ReceiptSummary,
+    /// The API path of the PDF, relative to the server's address.
+    pub pdf_path: String,
     pub details: ReceiptDetails,
 }
 

@@ -31,7 +31,11 @@ pub async fn get_receipt(state: &AppState, user_id: Uuid, receipt_id: Uuid) -> R
             ReceiptDetails::Statement(queries::get_statement_period(connection, ref_id).await?)
         }
     };
-    Ok(Receipt { summary, details })
+    Ok(Receipt {
+        summary,
+        pdf_path: format!("/receipts/{receipt_id}/pdf"),
+        details,
+    })
 }
 
 /// Returns the path of the receipt's PDF, and renders it first if this is its first download.

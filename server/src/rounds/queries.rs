@@ -74,9 +74,12 @@ pub struct Share {
     pub id: Uuid,
     /// From 1 to the group's `totalShares`.
     pub index: u32,
+    pub membership_id: Uuid,
     pub user_id: Uuid,
     /// Empty for an erased account.
     pub display_name: String,
+    #[schema(required)]
+    pub won_round_id: Option<Uuid>,
     #[schema(required)]
     pub won_round_number: Option<u32>,
 }
@@ -88,8 +91,8 @@ pub async fn list_shares(
 ) -> sqlx::Result<Vec<Share>> {
     sqlx::query_as!(
         Share,
-        r#"SELECT shares.id, share_index AS "index", user_id, display_name,
-                  number AS "won_round_number?"
+        r#"SELECT shares.id, share_index AS "index", membership_id, user_id, display_name,
+                  won_round_id AS "won_round_id: Uuid", number AS "won_round_number?"
            FROM shares
            JOIN users ON users.id = user_id
            LEFT JOIN rounds ON rounds.id = won_round_id

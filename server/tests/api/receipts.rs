@@ -72,6 +72,16 @@ async fn payment_receipt_has_the_balance_left_in_each_round() {
 }
 
 #[tokio::test]
+async fn pdf_path_is_the_api_path_of_the_document() {
+    let (fixture, receipt_id) = create_paid_receipt("Selam Tesfaye").await;
+    let receipt = get_receipt(&fixture.member, &receipt_id).await;
+
+    let response = fixture.member.get(&get_string(&receipt, "pdfPath")).await;
+
+    PdfText::extract(&response).expect_texts(&[&get_string(&receipt, "number")]);
+}
+
+#[tokio::test]
 async fn english_receipt_has_the_names_and_amounts() {
     let (fixture, receipt_id) = create_paid_receipt("ሰላም ተስፋዬ").await;
 

@@ -28,7 +28,7 @@ export function RequestRow({ group, member }: { group: Group; member: Member }):
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
-  const decision = useDecideRequest(member.id);
+  const decision = useDecideRequest(member);
   const name = formatMemberName(t, member.displayName);
   const blocker = findApprovalBlocker(group, member);
   const pendingDecision = decision.isPending ? decision.variables : undefined;

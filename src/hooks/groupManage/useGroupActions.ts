@@ -1,4 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import {
   cancelGroup,
@@ -9,15 +10,18 @@ import {
 } from '@/api/generated/sdk.gen';
 import type { GroupDetail, NewGroup } from '@/api/generated/types.gen';
 import { useGroupMutation } from '@/hooks/groups/useGroupMutation';
+import { useAdapters } from '@/platform/AdaptersContext';
 
 export type GroupMutation<Variables = void> = UseMutationResult<GroupDetail, Error, Variables>;
 
 export type FirstDraw = Pick<NewGroup, 'startDate' | 'drawTime'>;
 
-/** Edits the group of `id`, or creates one without it. */
+/** Edits the group of `id`, or without it creates at most one group, however often it is retried. */
 export function useSaveGroup(id: string | undefined): GroupMutation<NewGroup> {
+  const { crypto } = useAdapters();
+  const [headers] = useState(() => ({ 'Idempotency-Key': crypto.createUuid() }));
   return useGroupMutation((client, body: NewGroup) =>
-    id ? updateGroup({ client, path: { id }, body }) : createGroup({ client, body }),
+    id ? updateGroup({ client, path: { id }, body }) : createGroup({ client, body, headers }),
   );
 }
 

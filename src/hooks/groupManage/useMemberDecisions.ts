@@ -4,15 +4,18 @@ import { approveRequest, declineRequest, removeMember } from '@/api/generated/sd
 import type { Membership } from '@/api/generated/types.gen';
 import { useGroupMutation } from '@/hooks/groups/useGroupMutation';
 
-const REQUEST_DECISIONS = { approve: approveRequest, decline: declineRequest };
+export type RequestDecision = 'approve' | 'decline';
 
-export type RequestDecision = keyof typeof REQUEST_DECISIONS;
-
+/** An approval holds only for the share count of `request`, which the organizer has seen. */
 export function useDecideRequest(
-  id: string,
+  request: Membership,
 ): UseMutationResult<Membership, Error, RequestDecision> {
+  const path = { id: request.id };
+  const query = { shares: request.requestedShares ?? request.shares };
   return useGroupMutation((client, decision: RequestDecision) =>
-    REQUEST_DECISIONS[decision]({ client, path: { id } }),
+    decision === 'approve'
+      ? approveRequest({ client, path, query })
+      : declineRequest({ client, path }),
   );
 }
 

@@ -117,7 +117,7 @@ impl<'server> Replay<'server> {
             is_draft: false,
         };
         let organizer_id = self.user_ids[organizer];
-        let id = create_group(self.state, organizer_id, group).await?;
+        let id = create_group(self.state, organizer_id, None, group).await?;
         Ok(CreatedGroup { id, organizer_id })
     }
 
@@ -136,7 +136,7 @@ impl<'server> Replay<'server> {
         for holding in &plan.holdings[1..] {
             let membership_id = self.join_group(group.id, *holding).await?;
             if plan.visibility == Visibility::Private {
-                approve_request(state, group.organizer_id, membership_id).await?;
+                approve_request(state, group.organizer_id, membership_id, None).await?;
             }
         }
         for request in plan.pending_requests {

@@ -1,5 +1,5 @@
 use actix_web::web::{Json, Path};
-use actix_web::{patch, post};
+use actix_web::{HttpRequest, patch, post};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
@@ -8,7 +8,7 @@ use crate::groups::editing::{self, GroupChanges};
 use crate::groups::lookup::{GroupDetail, get_group_detail};
 use crate::groups::service::{self, NewGroup};
 use crate::groups::start;
-use crate::http::{CurrentUser, State};
+use crate::http::{CurrentUser, State, find_idempotency_key};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -21,14 +21,23 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 }
 
 /// Create a group. A private one opens at once, and a public one goes to review.
-#[utoipa::path(operation_id = "createGroup", tag = "groups", responses((status = OK, body = GroupDetail)))]
+///
+/// The same `Idempotency-Key` and body return the same group.
+#[utoipa::path(
+    operation_id = "createGroup",
+    tag = "groups",
+    params(("Idempotency-Key" = Option<String>, Header, nullable = false, min_length = 1, max_length = 128)),
+    responses((status = OK, body = GroupDetail))
+)]
 #[post("/groups")]
 async fn create_group(
     state: State,
     user: CurrentUser,
+    http_request: HttpRequest,
     Json(group): Json<NewGroup>,
 ) -> Result<Json<GroupDetail>> {
-    let id = service::create_group(&state, user.id, group).await?;
+    let idempotency_key = find_idempotency_key(&http_request)?;
+    let id = service::create_group(&state, user.id, idempotency_key, group).await?;
     get_group_detail(&state, user.id, id).await.map(Json)
 }
 

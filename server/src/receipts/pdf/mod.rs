@@ -17,7 +17,9 @@ use crate::domain::Language;
 
 /// CPU-bound. Only a statement uses `statement_rows`.
 pub(super) fn render_receipt(
-    Receipt { summary, details }: &Receipt,
+    Receipt {
+        summary, details, ..
+    }: &Receipt,
     statement_rows: &[StatementRow],
     language: Language,
 ) -> anyhow::Result<Vec<u8>> {

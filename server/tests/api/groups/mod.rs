@@ -2,6 +2,7 @@ mod access;
 mod creation;
 mod discover;
 mod editing;
+mod idempotency;
 mod invitations;
 mod my_groups;
 mod review;

@@ -90,11 +90,21 @@ impl GroupScenario {
     /// Has a new user join a private group, and approves the request.
     pub async fn add_member(&self, share_count: u32) -> (Member, Value) {
         let (user, request) = self.add_user(share_count).await;
-        let membership = self
-            .organizer
-            .post_membership_action(&request, "approve")
-            .await;
-        (user, membership.expect_success())
+        (user, self.apply_decision(&request, "approve").await)
+    }
+
+    /// Posts `decision`, such as `approve` or `remove`, to a membership as the organizer.
+    pub async fn post_decision(&self, membership: &Value, decision: &str) -> ApiResponse {
+        self.organizer
+            .post_membership_action(membership, decision)
+            .await
+    }
+
+    /// Like [`Self::post_decision`], but asserts success and returns the membership.
+    pub async fn apply_decision(&self, membership: &Value, decision: &str) -> Value {
+        self.post_decision(membership, decision)
+            .await
+            .expect_success()
     }
 
     /// Fills the default private group with two members of two shares, and returns the first.
@@ -139,6 +149,13 @@ impl Member {
         let path = format!("/memberships/{}/accept-terms", get_string(membership, "id"));
         self.post(&path, json!({ "termsVersion": terms_version }))
             .await
+    }
+
+    /// Like [`Self::patch_share_count`], but asserts success and returns the membership.
+    pub async fn change_share_count(&self, membership: &Value, share_count: u32) -> Value {
+        self.patch_share_count(membership, share_count)
+            .await
+            .expect_success()
     }
 
     pub async fn patch_share_count(&self, membership: &Value, share_count: u32) -> ApiResponse {

@@ -188,10 +188,7 @@ async fn nothing_about_the_membership_changes_after_the_start() {
     for response in [
         member.post_membership_action(&membership, "leave").await,
         member.patch_share_count(&membership, 1).await,
-        scenario
-            .organizer
-            .post_membership_action(&membership, "remove")
-            .await,
+        scenario.post_decision(&membership, "remove").await,
         scenario.post_action("cancel").await,
     ] {
         response.expect_problem(409, "group_already_started");

@@ -1,6 +1,5 @@
 //! Set-up steps, performed through the API. Each returns the response body.
 
-use reqwest::Method;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
@@ -66,9 +65,7 @@ impl Member {
     }
 
     pub async fn post_payment(&self, idempotency_key: &str, body: Value) -> ApiResponse {
-        let request = self.build_request(Method::POST, "/payments").await;
-        let request = request.header("Idempotency-Key", idempotency_key);
-        ApiResponse::fetch(request.json(&body)).await
+        self.post_with_key("/payments", idempotency_key, body).await
     }
 
     /// As a reviewer, claims a pending payout and confirms its transfer.

@@ -107,6 +107,17 @@ impl ApiClient {
         self.send_request(Method::POST, path, body).await
     }
 
+    pub async fn post_with_key(
+        &self,
+        path: &str,
+        idempotency_key: &str,
+        body: Value,
+    ) -> ApiResponse {
+        let request = self.build_request(Method::POST, path).await;
+        let request = request.header("Idempotency-Key", idempotency_key);
+        ApiResponse::fetch(request.json(&body)).await
+    }
+
     pub async fn post_empty(&self, path: &str) -> ApiResponse {
         self.post(path, Value::Null).await
     }

@@ -237,10 +237,7 @@ async fn organizer_can_neither_leave_nor_be_removed() {
 
     for action in ["leave", "remove"] {
         let membership = &scenario.group["myMembership"];
-        let response = scenario
-            .organizer
-            .post_membership_action(membership, action)
-            .await;
+        let response = scenario.post_decision(membership, action).await;
         response.expect_problem(409, "organizer_cannot_leave");
     }
 }

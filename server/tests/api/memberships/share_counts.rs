@@ -12,10 +12,7 @@ async fn more_shares_apply_at_once_in_a_public_group() {
     let scenario = GroupScenario::create_verified().await;
     let (member, membership) = scenario.add_user(1).await;
 
-    let membership = member
-        .patch_share_count(&membership, 3)
-        .await
-        .expect_success();
+    let membership = member.change_share_count(&membership, 3).await;
 
     assert_eq!(get_share_counts(&membership), json!([3, null]));
     let events = scenario.list_events(&scenario.organizer).await;
@@ -27,10 +24,7 @@ async fn fewer_shares_apply_at_once_in_a_private_group() {
     let scenario = GroupScenario::create_private().await;
     let (member, membership) = scenario.add_member(3).await;
 
-    let membership = member
-        .patch_share_count(&membership, 1)
-        .await
-        .expect_success();
+    let membership = member.change_share_count(&membership, 1).await;
 
     assert_eq!(get_share_counts(&membership), json!([1, null]));
 }
@@ -40,10 +34,7 @@ async fn more_shares_are_a_request_in_a_private_group() {
     let scenario = GroupScenario::create_private().await;
     let (member, membership) = scenario.add_member(1).await;
 
-    let membership = member
-        .patch_share_count(&membership, 3)
-        .await
-        .expect_success();
+    let membership = member.change_share_count(&membership, 3).await;
 
     assert_eq!(get_share_counts(&membership), json!([1, 3]));
     assert_eq!(
@@ -59,15 +50,9 @@ async fn either_decision_settles_a_request_for_more_shares() {
     {
         let scenario = GroupScenario::create_private().await;
         let (member, membership) = scenario.add_member(1).await;
-        member
-            .patch_share_count(&membership, 3)
-            .await
-            .expect_success();
+        member.change_share_count(&membership, 3).await;
 
-        let response = scenario
-            .organizer
-            .post_membership_action(&membership, decision)
-            .await;
+        let response = scenario.post_decision(&membership, decision).await;
 
         let membership = response.expect_success();
         assert_eq!(get_share_counts(&membership), expected_counts, "{decision}");
@@ -79,15 +64,9 @@ async fn either_decision_settles_a_request_for_more_shares() {
 async fn choosing_the_held_count_withdraws_the_request() {
     let scenario = GroupScenario::create_private().await;
     let (member, membership) = scenario.add_member(1).await;
-    member
-        .patch_share_count(&membership, 3)
-        .await
-        .expect_success();
+    member.change_share_count(&membership, 3).await;
 
-    let membership = member
-        .patch_share_count(&membership, 1)
-        .await
-        .expect_success();
+    let membership = member.change_share_count(&membership, 1).await;
 
     assert_eq!(get_share_counts(&membership), json!([1, null]));
 }
@@ -97,7 +76,7 @@ async fn pending_user_can_change_the_count_that_they_ask_for() {
     let scenario = GroupScenario::create_private().await;
     let (user, request) = scenario.add_user(1).await;
 
-    let request = user.patch_share_count(&request, 3).await.expect_success();
+    let request = user.change_share_count(&request, 3).await;
 
     assert_eq!(get_share_counts(&request), json!([3, null]));
     assert_eq!(request["status"], "pending");
@@ -108,7 +87,7 @@ async fn organizer_is_notified_when_a_pending_request_asks_for_more() {
     let scenario = GroupScenario::create_private().await;
     let (user, request) = scenario.add_user(1).await;
 
-    user.patch_share_count(&request, 3).await.expect_success();
+    user.change_share_count(&request, 3).await;
 
     let events = scenario.list_events(&scenario.organizer).await;
     assert_eq!(events, ["joinRequested", "joinRequested"]);

@@ -13,6 +13,8 @@ async fn list_has_each_share_with_its_owner() {
     assert_eq!(select_field(&list["shares"], "index"), json!([1, 2]));
     let expected_owner_ids = json!([setup.organizer.id, setup.member.id]);
     assert_eq!(select_field(&list["shares"], "userId"), expected_owner_ids);
+    let organizer_membership_id = &setup.group["myMembership"]["id"];
+    assert_eq!(list["shares"][0]["membershipId"], *organizer_membership_id);
 }
 
 #[tokio::test]
@@ -82,6 +84,18 @@ async fn eligible_shares_of_a_past_round_are_those_at_its_draw() {
         let indexes = select_field(&round["eligibleShares"], "index");
         assert_eq!(indexes, expected_indexes);
     }
+}
+
+#[tokio::test]
+async fn share_names_the_round_that_it_won() {
+    let setup = TwoShareGroup::create().await;
+    replace_seeds(&setup.app, &setup.rounds, &[2]).await;
+
+    run_jobs_at_draw_time(&setup.app, &setup.rounds[0]).await;
+
+    let round = get_round(&setup.member, &setup.rounds[1]).await;
+    let won_round_ids = select_field(&round["shares"], "wonRoundId");
+    assert_eq!(won_round_ids, json!([null, setup.rounds[0]["id"]]));
 }
 
 #[tokio::test]

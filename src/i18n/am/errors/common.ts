@@ -12,6 +12,7 @@ export const commonErrors: Translation<typeof english> = {
   request_invalid: 'ዙር ጥያቄውን ማንበብ አልቻለም። ያስገቡትን ያረጋግጡ ወይም መተግበሪያውን ያዘምኑ።',
   request_too_large: 'በአንድ ጊዜ ለመላክ በጣም ብዙ ነው።',
   request_timed_out: 'ግንኙነቱ ለጊዜው በጣም ደካማ ነው። እባክዎ እንደገና ይሞክሩ።',
+  idempotency_key_reused: 'ቀደም ብለው የላኩት ተሳክቷል፤ የመጨረሻ ለውጦችዎ ግን አልተካተቱም። ተመልሰው ይመልከቱት።',
   value_out_of_range: 'ከ{{minimum}} እስከ {{maximum}} ያለ ቁጥር ያስገቡ።',
   rate_limited: 'ሙከራዎች በዝተዋል። ትንሽ ቆይተው እንደገና ይሞክሩ።',
   text_too_short: 'ቢያንስ {{minimumLength}} ፊደላት ያስገቡ።',

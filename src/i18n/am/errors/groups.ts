@@ -27,6 +27,7 @@ export const groupsErrors: Translation<typeof english> = {
   too_many_groups: 'በአንድ ጊዜ መሳተፍ የሚችሉት ቢበዛ በ{{maximum}} ያልተጠናቀቁ እቁቦች ነው።',
   already_member: 'የዚህ እቁብ አባል ነዎት ወይም ለመቀላቀል ጠይቀዋል።',
   request_not_pending: 'ይህ ጥያቄ መልስ አግኝቷል ወይም ተነስቷል።',
+  request_changed: 'ይህ ጥያቄ አሁን ተቀይሯል። የድርሻውን ብዛት አይተው መልስ ይስጡ።',
   membership_not_active: 'ይህ አባልነት ተቋርጧል።',
   organizer_cannot_leave: 'ሰብሳቢው መውጣት አይችሉም። በምትኩ እቁቡን ይሰርዙ።',
 };

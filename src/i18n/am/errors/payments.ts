@@ -7,5 +7,4 @@ export const paymentsErrors: Translation<typeof english> = {
   amount_exceeds_dues: 'ይህ ካለብዎት መዋጮ ይበልጣል። ቢበዛ {{maximumAmount}} ያስገቡ።',
   too_many_dues: 'አንድ ክፍያ እስከ {{maximumDueCount}} መዋጮዎችን ይሸፍናል። አሁን በከፊል፣ ቀሪውን ደግሞ በኋላ ይክፈሉ።',
   preview_outdated: 'መዋጮዎችዎ አሁን ተቀይረዋል። አዲሱን ክፍፍል አይተው ይክፈሉ።',
-  idempotency_key_reused: 'ይህን ክፍያ መጀመር አልተቻለም። እባክዎ እንደገና ይሞክሩ።',
 };

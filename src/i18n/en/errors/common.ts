@@ -9,6 +9,8 @@ export const commonErrors = {
   request_invalid: "Zur couldn't read this request. Check what you entered, or update the app.",
   request_too_large: 'That is too much to send at once.',
   request_timed_out: 'The connection is too slow right now. Please try again.',
+  idempotency_key_reused:
+    'Your earlier attempt went through, without your latest changes. Go back to find it.',
   value_out_of_range: 'Enter a number from {{minimum}} to {{maximum}}.',
   rate_limited: 'Too many attempts. Wait a little, then try again.',
   text_too_short: 'Enter at least {{minimumLength}} characters.',

@@ -25,6 +25,7 @@ export const groupsErrors = {
   too_many_groups: 'You can be in at most {{maximum}} unfinished groups at a time.',
   already_member: 'You are already in this group, or have asked to join it.',
   request_not_pending: 'This request has already been answered or withdrawn.',
+  request_changed: 'This request has just changed. Check the number of shares, then answer it.',
   membership_not_active: 'This membership is no longer active.',
   organizer_cannot_leave: "The organizer can't leave. Cancel the group instead.",
 } as const;

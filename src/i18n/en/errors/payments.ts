@@ -5,5 +5,4 @@ export const paymentsErrors = {
   too_many_dues:
     'One payment can cover up to {{maximumDueCount}} dues. Pay a part now and the rest afterwards.',
   preview_outdated: 'Your dues have just changed. Check the new split, then pay.',
-  idempotency_key_reused: "This payment couldn't be started. Please try again.",
 } as const;
