@@ -20,6 +20,14 @@ it('gives the PDF the requested name', async () => {
   expect([file.name, await file.text()]).toEqual([DOCUMENT.name, '%PDF']);
 });
 
+it('passes the page margins, which iOS does not read from the document', async () => {
+  await print.createPdf(DOCUMENT);
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ margins: { top: 40, right: 40, bottom: 40, left: 40 } }),
+  );
+});
+
 it('leaves no copy that sign-out would miss', async () => {
   await print.createPdf(DOCUMENT);
 

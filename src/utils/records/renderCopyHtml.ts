@@ -15,11 +15,13 @@ export interface OfflineCopy {
   note?: string;
 }
 
+export const PAGE_MARGIN_POINTS = 40;
+
 const { colors, foreground } = lightTheme;
 
 // The copy uses the phone's fonts: Android and iOS both include an Ethiopic one.
 const STYLE_SHEET = `
-@page { margin: 40pt; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; } }
+@page { margin: ${PAGE_MARGIN_POINTS}pt; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; } }
 body { margin: 0; font: 10pt/1.5 'Noto Sans Ethiopic', sans-serif; color: ${foreground.default}; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
 header { padding: 20pt; border-radius: 10pt; border-bottom: 4pt solid ${brandColors.gold}; background: ${brandColors.green}; color: ${brandColors.white}; }
 h1 { display: flex; justify-content: space-between; margin: 0; font-size: 16pt; }
