@@ -21,6 +21,7 @@ import { ReceiptScreen } from '@/screens/receipts/ReceiptScreen';
 import { ReviewAuditLogScreen } from '@/screens/review/ReviewAuditLogScreen';
 import { ReviewQueueScreen } from '@/screens/review/ReviewQueueScreen';
 import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { ExportScreen } from '@/screens/settings/ExportScreen';
 import { HowItWorksScreen } from '@/screens/settings/HowItWorksScreen';
 import { SessionsScreen } from '@/screens/settings/SessionsScreen';
 import { useTheme } from '@/theme';
@@ -84,6 +85,7 @@ export function RootNavigator({ status }: RootNavigatorProps): ReactElement {
             <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
             <Stack.Screen name="ReviewAuditLog" component={ReviewAuditLogScreen} />
             <Stack.Screen name="Sessions" component={SessionsScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             <Stack.Screen name="HowItWorks" component={HowItWorksScreen} />
           </>

@@ -21,6 +21,7 @@ export type RootStackParamList = {
   Profile: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Sessions: undefined;
+  Export: undefined;
   DeleteAccount: undefined;
   HowItWorks: undefined;
   /** `joinCode` lets an invited outsider see and join a private group. */

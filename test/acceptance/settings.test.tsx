@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { getProfile, listSessions } from '@/api/generated/sdk.gen';
 import type { User } from '@/api/generated/types.gen';
@@ -134,6 +135,7 @@ describe('sessions', () => {
     await pressButton('Export my data');
     await pressButton('Save to this phone');
     await screen.findByText('Your data is saved.');
+    await pressButton('Back');
 
     await signOut();
 
@@ -188,6 +190,17 @@ describe('data', () => {
     await waitFor(() => expect(device.share.shareFile).toHaveBeenCalledTimes(1));
     const [file] = device.writtenFiles.values();
     expect(file?.content).toContain(member.phone);
+  });
+
+  it('opens the share dialog over no modal, which iOS could not dismiss under it', async () => {
+    const device = await openSettings();
+    device.share.shareFile.mockReturnValue(new Promise(() => {}));
+    await pressButton('Export my data');
+
+    await pressButton('Share the file');
+
+    await waitFor(() => expect(device.share.shareFile).toHaveBeenCalled());
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
   });
 
   it('lists an unfinished group that blocks deletion', async () => {

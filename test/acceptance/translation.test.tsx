@@ -32,6 +32,7 @@ async function createRoutes(member: Member): Promise<StackRoutes> {
   return {
     DeleteAccount: undefined,
     Draw: { roundId: payout.roundId! },
+    Export: undefined,
     GroupDetail: { groupId: group.id },
     GroupForm: { groupId: group.id },
     HowItWorks: undefined,

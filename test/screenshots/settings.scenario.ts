@@ -14,7 +14,6 @@ test('settings and sheets', async ({ page, server, openApp, capture }) => {
   const sheets = {
     name: 'Change my name',
     reminders: 'Reminders',
-    export: 'Export my data',
     'sign-out': 'Sign out',
   };
   for (const [name, buttonName] of Object.entries(sheets)) {
@@ -37,6 +36,16 @@ test('offline with a long name', async ({ context, page, server, openApp, captur
 
   await page.getByText('Security').evaluate((heading) => heading.scrollIntoView());
   await capture('settings-not-enrolled');
+});
+
+test('export', async ({ context, page, server, openApp, capture }) => {
+  await openApp({ member: await createMember(server) });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Export my data' }).click();
+  await capture('export');
+
+  await context.setOffline(true);
+  await capture('export-offline');
 });
 
 test('sessions', async ({ page, server, openApp, capture }) => {

@@ -48,6 +48,9 @@ export interface SheetProps {
 /**
  * A native modal is above every view, so a sheet hides while the lock or another screen covers its
  * own. State survives that if it lives in the component that renders the `Sheet`.
+ *
+ * Open no share, print or file dialog from a sheet. If the sheet then hides, iOS dismisses only the
+ * dialog, and the sheet's modal stays over the app for good.
  */
 export function Sheet({ isVisible, ...contentProps }: SheetProps): ReactElement | null {
   const isCovered = useIsCovered();

@@ -7,7 +7,7 @@ import type { LocalFile } from '@/platform/adapters';
 import { useAdapters } from '@/platform/AdaptersContext';
 import { getToday } from '@/utils/dates';
 
-/** Downloads the account's data to one file. Resolves to false if the member cancels saving it. */
+/** Downloads the account's data to one file. Resolves to whether it was saved on the phone. */
 export function useExportData(): UseMutationResult<boolean, Error, 'share' | 'save'> {
   const client = useApiClient();
   const { files, share } = useAdapters();
@@ -27,7 +27,7 @@ export function useExportData(): UseMutationResult<boolean, Error, 'share' | 'sa
       const file = await downloadExport();
       if (destination === 'save') return files.saveFile(file);
       await share.shareFile(file);
-      return true;
+      return false;
     },
   });
 }

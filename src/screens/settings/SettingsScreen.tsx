@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { LanguageSwitch } from '@/components/auth/LanguageSwitch';
 import { SignOutSheet } from '@/components/auth/SignOutSheet';
-import { ExportSheet } from '@/components/settings/ExportSheet';
 import { LockRow } from '@/components/settings/LockRow';
 import { NameSheet } from '@/components/settings/NameSheet';
 import { PhoneVisibilityRow } from '@/components/settings/PhoneVisibilityRow';
@@ -30,7 +29,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
   const { t } = useTranslation();
   const userQuery = useCurrentUser();
   const user = userQuery.data;
-  const [openSheet, setOpenSheet] = useState<'name' | 'reminders' | 'export' | 'signOut'>();
+  const [openSheet, setOpenSheet] = useState<'name' | 'reminders' | 'signOut'>();
 
   function closeSheet(): void {
     setOpenSheet(undefined);
@@ -96,7 +95,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
             leading={<Tile icon="download-outline" tone="neutral" />}
             title={t('settings.export.title')}
             hasChevron
-            onPress={() => setOpenSheet('export')}
+            onPress={() => navigation.navigate('Export')}
           />
           <ListRow
             leading={<Tile icon="trash-outline" tone="danger" />}
@@ -132,7 +131,6 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
       {user && openSheet === 'reminders' && (
         <ReminderSheet reminderLead={user.reminderLead} onClose={closeSheet} />
       )}
-      {openSheet === 'export' && <ExportSheet onClose={closeSheet} />}
       <SignOutSheet isVisible={openSheet === 'signOut'} onClose={closeSheet} />
     </Screen>
   );

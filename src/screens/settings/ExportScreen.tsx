@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  EmptyState,
   ErrorBanner,
+  Header,
   OfflineNotice,
-  Sheet,
-  type SheetProps,
-  Text,
+  Screen,
+  ScrollBody,
   useToast,
 } from '@/components/ui';
 import { useExportData } from '@/hooks/settings/useExportData';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import type { RootScreenProps } from '@/types/navigation';
 
-export function ExportSheet({ onClose }: Pick<SheetProps, 'onClose'>): ReactElement {
+export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const showToast = useToast();
@@ -22,10 +24,8 @@ export function ExportSheet({ onClose }: Pick<SheetProps, 'onClose'>): ReactElem
 
   function exportData(destination: 'share' | 'save'): void {
     dataExport.mutate(destination, {
-      onSuccess: (isComplete) => {
-        if (!isComplete) return;
-        onClose();
-        if (destination === 'save') showToast(t('settings.export.saved'));
+      onSuccess: (isSaved) => {
+        if (isSaved) showToast(t('settings.export.saved'));
       },
     });
   }
@@ -53,10 +53,15 @@ export function ExportSheet({ onClose }: Pick<SheetProps, 'onClose'>): ReactElem
   );
 
   return (
-    <Sheet isVisible onClose={onClose} title={t('settings.export.title')} footer={footer}>
-      <OfflineNotice isInline />
-      <Text>{t('settings.export.message')}</Text>
-      <Banner icon="lock-closed" message={t('settings.export.warning')} />
-    </Sheet>
+    <Screen
+      header={<Header title={t('settings.export.title')} onBack={navigation.goBack} />}
+      footer={footer}
+    >
+      <OfflineNotice />
+      <ScrollBody>
+        <EmptyState icon="document-text-outline" title={t('settings.export.message')} />
+        <Banner icon="lock-closed" message={t('settings.export.warning')} />
+      </ScrollBody>
+    </Screen>
   );
 }
