@@ -1,5 +1,4 @@
-import { execFileSync } from 'node:child_process';
-
+import { downloadPdfText } from '../support/pageActions';
 import { expect, test } from '../support/preview';
 import { createMemberWithPayment } from '../support/records';
 
@@ -15,10 +14,7 @@ test('a member downloads a receipt, and reads it again after a restart without t
 
   await openApp({ member: await createMemberWithPayment(server, 'ሰላም ተስፋዬ') });
   await openReceipt();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Download' }).click();
-  const text = execFileSync('pdftotext', [await (await download).path(), '-']).toString();
-  expect(text).toContain('ሰላም ተስፋዬ');
+  expect(await downloadPdfText(page)).toContain('ሰላም ተስፋዬ');
 
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('memberName'));
   await server.stop();

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
 
 /** Clicks the last button of that name, which is the sheet's when one covers the screen. */
 export async function clickButton(page: Page, name: string | RegExp): Promise<void> {
@@ -23,4 +24,11 @@ export async function failRequests(page: Page, url: string): Promise<void> {
 
 export async function clickTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Clicks Download and returns the text of the PDF. */
+export async function downloadPdfText(page: Page): Promise<string> {
+  const download = page.waitForEvent('download');
+  await clickButton(page, 'Download');
+  return execFileSync('pdftotext', [await (await download).path(), '-']).toString();
 }
