@@ -2,8 +2,8 @@ use chrono::TimeDelta;
 use reqwest::Method;
 use serde_json::{Value, json};
 
-use crate::helpers::{ApiResponse, Member, TestApp, get_string, parse_time};
-use crate::payments::scenario::{Scenario, select_fields};
+use crate::helpers::{ApiResponse, Member, TestApp, get_string, parse_time, select_fields};
+use crate::payments::scenario::Scenario;
 
 async fn get_dashboard(member: &Member) -> Value {
     member.get("/dashboard").await.expect_success()
@@ -38,8 +38,7 @@ async fn confirm_all_payouts(app: &TestApp) {
 
 #[tokio::test]
 async fn new_member_has_no_groups_and_totals_of_zero() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
+    let (_app, member) = TestApp::spawn_with_member("Selam").await;
 
     let dashboard = get_dashboard(&member).await;
     assert_eq!(dashboard["displayName"], "Selam");
@@ -98,10 +97,7 @@ async fn refund_counts_as_neither_paid_nor_received() {
 async fn paid_equals_received_and_saved_is_zero_once_all_groups_are_settled() {
     let scenario = Scenario::create().await;
     scenario.pay_amount(160_000).await;
-    scenario
-        .app
-        .advance_time_and_run_jobs(TimeDelta::days(8))
-        .await;
+    scenario.run_jobs_after(TimeDelta::days(8)).await;
     confirm_all_payouts(&scenario.app).await;
 
     assert_eq!(get_totals(&scenario.payer).await, [0, 160_000, 160_000, 0]);
@@ -112,10 +108,7 @@ async fn paid_equals_received_and_saved_is_zero_once_all_groups_are_settled() {
 async fn unconfirmed_pot_is_pending_and_not_yet_received() {
     let scenario = Scenario::create().await;
     scenario.pay_amount(160_000).await;
-    scenario
-        .app
-        .advance_time_and_run_jobs(TimeDelta::days(8))
-        .await;
+    scenario.run_jobs_after(TimeDelta::days(8)).await;
 
     let dashboard = get_dashboard(&scenario.payer).await;
     assert_eq!(dashboard["pendingPayout"]["kind"], "pot");
@@ -136,8 +129,7 @@ async fn due_now_holds_overdue_dues_and_todays_by_group() {
 
 #[tokio::test]
 async fn next_dues_are_five_rounds_with_their_shares_summed() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let other_member = app.create_member("Abebe").await;
     app.create_started_group(&[(&member, 2), (&other_member, 5)], json!({}))
         .await;
@@ -232,10 +224,7 @@ async fn only_a_reviewer_gets_the_queue_counts() {
     let reviewer = scenario.app.create_reviewer("Hanna").await;
     let terms = json!({ "visibility": "public", "startDate": "2027-04-01" });
     scenario.payer.create_group(terms).await;
-    scenario
-        .app
-        .advance_time_and_run_jobs(TimeDelta::days(1))
-        .await;
+    scenario.run_jobs_after(TimeDelta::days(1)).await;
 
     let expected = json!({ "groupCount": 1, "payoutCount": 2 });
     assert_eq!(get_dashboard(&reviewer).await["reviewQueue"], expected);
@@ -247,8 +236,7 @@ async fn only_a_reviewer_gets_the_queue_counts() {
 
 #[tokio::test]
 async fn dashboard_of_50_groups_is_under_5_kb_compressed() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let other_member = app.create_member("Abebe").await;
     for group_index in 0..50 {
         // 60 Ethiopic letters, in an order that differs for each group.

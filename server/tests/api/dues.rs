@@ -2,11 +2,11 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::helpers::{Member, TestApp, get_string};
-use crate::payments::scenario::{Scenario, select_fields};
+use crate::helpers::{Member, TestApp, get_string, select_fields};
+use crate::payments::scenario::Scenario;
 
 async fn list_due_fields(member: &Member, keys: &[&str]) -> Value {
-    select_fields(&json!(member.list_dues().await), keys)
+    select_fields(member.list_dues().await, keys)
 }
 
 /// At 09:00 on 2 March in Addis Ababa, dues of 1 March are overdue there but not in Los Angeles.
@@ -71,7 +71,7 @@ async fn pages_skip_nothing_when_a_due_turns_overdue_between_them() {
         page = member.get(&path).await.expect_success();
         dues.push(page["items"][0].take());
     }
-    assert_eq!(select_fields(&json!(dues), &["id"]), expected_ids);
+    assert_eq!(select_fields(&dues, &["id"]), expected_ids);
 }
 
 #[tokio::test]
@@ -86,8 +86,7 @@ async fn group_ids_limit_the_list() {
 
 #[tokio::test]
 async fn malformed_group_ids_are_refused() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
+    let (_app, member) = TestApp::spawn_with_member("Selam").await;
 
     let response = member.get("/dues?groupIds=first,second").await;
     response.expect_problem(422, "request_invalid");

@@ -3,7 +3,7 @@ use serde_json::{Value, json};
 use zur::domain::Santim;
 use zur_test_support::ProviderOutcome;
 
-use crate::helpers::{Member, TestApp, get_string, parse_time};
+use crate::helpers::{Member, TestApp, get_string, parse_time, select_fields};
 
 /// A member who owes 500, 200 and 100 birr a week in three groups of two shares.
 pub struct ThreeGroups {
@@ -78,8 +78,7 @@ impl ThreeGroups {
 /// A member who holds both 500-birr shares of a group, has paid 700 birr of round 1, and has won
 /// both rounds. The pot of round 2 is reduced by the overdue 300 birr.
 pub async fn create_winner_with_deduction() -> (TestApp, Member) {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam Tesfaye").await;
+    let (app, member) = TestApp::spawn_with_member("Selam Tesfaye").await;
     app.create_started_group(&[(&member, 2)], json!({})).await;
     app.create_confirmed_payment(&member, json!({ "amount": 70_000 }))
         .await;
@@ -99,14 +98,6 @@ impl TestApp {
     }
 }
 
-/// Each element of `array` as the array of its values for `keys`.
-pub fn pick_fields(array: &Value, keys: &[&str]) -> Value {
-    let elements = array.as_array().expect("array is no array").iter();
-    elements
-        .map(|element| Value::from_iter(keys.iter().map(|key| element[key].clone())))
-        .collect()
-}
-
 async fn get_ledger(member: &Member, query: &str) -> Value {
     let path = format!("/ledger?{query}");
     member.get(&path).await.expect_success()
@@ -120,11 +111,11 @@ async fn split_payment_is_one_item_with_a_line_for_each_group() {
     let items = &get_ledger(&fixture.member, "").await["items"];
 
     assert_eq!(
-        pick_fields(items, &["kind", "amount", "receiptId"]),
+        select_fields(items, &["kind", "amount", "receiptId"]),
         json!([["payment", 80_000, payment["receiptId"]]])
     );
     assert_eq!(
-        pick_fields(&items[0]["lines"], &["groupName", "roundNumber", "amount"]),
+        select_fields(&items[0]["lines"], &["groupName", "roundNumber", "amount"]),
         json!([
             ["Merkato Traders", 1, 50_000],
             ["Bole Taxi Drivers", 1, 20_000],
@@ -142,11 +133,11 @@ async fn group_filter_counts_only_that_part_of_a_split_payment() {
     let ledger = get_ledger(&fixture.member, &query).await;
 
     assert_eq!(
-        pick_fields(&ledger["items"], &["amount"]),
+        select_fields(&ledger["items"], &["amount"]),
         json!([[20_000]])
     );
     assert_eq!(
-        pick_fields(&ledger["items"][0]["lines"], &["groupName"]),
+        select_fields(&ledger["items"][0]["lines"], &["groupName"]),
         json!([["Bole Taxi Drivers"]])
     );
     assert_eq!(ledger["totals"]["paidAmount"], 20_000);
@@ -162,7 +153,7 @@ async fn failed_payment_is_listed_but_not_counted() {
     let ledger = get_ledger(&member, "").await;
 
     assert_eq!(
-        pick_fields(
+        select_fields(
             &ledger["items"],
             &["status", "amount", "receiptId", "lines"]
         ),
@@ -195,7 +186,7 @@ async fn date_filter_includes_both_ends_in_addis_ababa_time() {
     let ledger = get_ledger(&fixture.member, "from=2027-03-02&to=2027-03-03").await;
 
     assert_eq!(
-        pick_fields(&ledger["items"], &["occurredAt"]),
+        select_fields(&ledger["items"], &["occurredAt"]),
         json!([["2027-03-03T20:59:59.999Z"], ["2027-03-01T21:00:00Z"]])
     );
     assert_eq!(ledger["totals"]["paidAmount"], 30_000);
@@ -203,8 +194,7 @@ async fn date_filter_includes_both_ends_in_addis_ababa_time() {
 
 #[tokio::test]
 async fn invalid_date_range_is_refused() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam Tesfaye").await;
+    let (_app, member) = TestApp::spawn_with_member("Selam Tesfaye").await;
 
     for query in ["from=2027-03-02&to=2027-03-01", "to=%2B262142-12-31"] {
         let response = member.get(&format!("/ledger?{query}")).await;
@@ -248,7 +238,7 @@ async fn pending_payout_is_not_counted_as_received() {
     let ledger = get_ledger(&member, "to=2027-03-01").await;
 
     assert_eq!(
-        pick_fields(&ledger["items"], &["kind", "status", "amount"])[0],
+        select_fields(&ledger["items"], &["kind", "status", "amount"])[0],
         json!(["payout", "pending", 100_000])
     );
     assert_eq!(ledger["totals"]["receivedAmount"], 0);
@@ -262,7 +252,7 @@ async fn confirmed_payouts_follow_their_deduction() {
     let ledger = get_ledger(&member, "").await;
 
     assert_eq!(
-        pick_fields(&ledger["items"], &["kind", "roundNumber", "amount"]),
+        select_fields(&ledger["items"], &["kind", "roundNumber", "amount"]),
         json!([
             ["payout", 2, 70_000],
             ["payout", 1, 100_000],
@@ -290,7 +280,7 @@ async fn overpayment_is_refunded_and_not_counted_as_paid() {
     let ledger = get_ledger(&fixture.member, "").await;
 
     assert_eq!(
-        pick_fields(&ledger["items"], &["kind", "amount", "refundAmount"]),
+        select_fields(&ledger["items"], &["kind", "amount", "refundAmount"]),
         json!([["refund", 20_000, 0], ["payment", 100_000, 20_000]])
     );
     assert_eq!(ledger["totals"]["paidAmount"], 80_000);

@@ -5,8 +5,8 @@ use serde_json::{Value, json};
 use tempfile::NamedTempFile;
 use zur::receipts::storage::delete_user_documents;
 
-use crate::helpers::{ApiResponse, Member, get_string};
-use crate::ledger::{ThreeGroups, create_winner_with_deduction, pick_fields};
+use crate::helpers::{ApiResponse, Member, get_string, select_fields};
+use crate::ledger::{ThreeGroups, create_winner_with_deduction};
 
 async fn download_pdf(member: &Member, receipt_id: &str) -> ApiResponse {
     member.get(&format!("/receipts/{receipt_id}/pdf")).await
@@ -66,7 +66,7 @@ async fn payment_receipt_has_the_balance_left_in_each_round() {
     let receipt = get_receipt(&fixture.member, &receipt_id).await;
 
     assert_eq!(
-        pick_fields(&receipt["details"]["lines"], &["amount", "roundBalance"]),
+        select_fields(&receipt["details"]["lines"], &["amount", "roundBalance"]),
         json!([[50_000, 0], [20_000, 0], [5_050, 4_950]])
     );
 }

@@ -6,8 +6,7 @@ use crate::helpers::{Member, TestApp, get_string, parse_time};
 
 /// The clock starts on Monday 1 March. The member owes 500 birr on Wednesday in a weekly group.
 async fn spawn_app_with_dues(reminder_lead: &str) -> (TestApp, Member) {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     set_reminder_lead(&member, reminder_lead).await;
     start_group(&app, &member, json!({ "startDate": "2027-03-03" })).await;
     (app, member)
@@ -168,8 +167,7 @@ async fn early_draw_moves_the_reminder_two_hours_before_it() {
 
 #[tokio::test]
 async fn reminder_time_follows_the_groups_timezone() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let terms = json!({ "startDate": "2027-03-03", "timezone": "America/New_York" });
     start_group(&app, &member, terms).await;
 
@@ -215,8 +213,7 @@ async fn local_schedule_equals_what_the_job_sends() {
 
 #[tokio::test]
 async fn local_schedule_has_at_most_60_reminders() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let terms = json!({ "cycle": "daily" });
     app.create_started_group(&[(&member, 40)], terms).await;
 

@@ -95,8 +95,7 @@ async fn overpayments_and_refunds_are_totalled_outside_the_groups() {
 
 #[tokio::test]
 async fn markup_in_a_group_name_stays_text() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam Tesfaye").await;
+    let (app, member) = TestApp::spawn_with_member("Selam Tesfaye").await;
     let terms = json!({ "name": "<b>x</b>" });
     app.create_started_group(&[(&member, 2)], terms).await;
     app.pay_first_due(&member).await;
@@ -121,8 +120,7 @@ async fn statement_omits_a_payment_made_after_its_issue() {
 
 #[tokio::test]
 async fn period_that_ends_before_it_starts_is_refused() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam Tesfaye").await;
+    let (_app, member) = TestApp::spawn_with_member("Selam Tesfaye").await;
 
     let response = post_statement(&member, "2027-03-02", "2027-03-01").await;
 
@@ -167,8 +165,7 @@ async fn statement_limit_ends_after_24_hours() {
 
 #[tokio::test]
 async fn statement_of_more_than_10000_rows_is_refused() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam Tesfaye").await;
+    let (app, member) = TestApp::spawn_with_member("Selam Tesfaye").await;
     // Through the API, 10,001 payments would take minutes. Each is one row: an overpayment.
     let insertion = sqlx::query(
         "WITH RECURSIVE numbers (n) AS (SELECT 0 UNION ALL SELECT n + 1 FROM numbers LIMIT 10001)

@@ -1,8 +1,7 @@
 use chrono::TimeDelta;
 use serde_json::json;
 
-use crate::helpers::{Member, TestApp, build_group_terms, get_string};
-use crate::ledger::pick_fields;
+use crate::helpers::{Member, TestApp, build_group_terms, get_string, select_fields};
 
 pub const DELETION_PATH: &str = "/me/deletion-request";
 
@@ -19,8 +18,7 @@ pub async fn create_completed_group(app: &TestApp, first_name: &str) -> (Member,
 
 #[tokio::test]
 async fn status_shows_the_erasure_date_before_any_request() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
+    let (_app, member) = TestApp::spawn_with_member("Almaz").await;
 
     let status = member.get(DELETION_PATH).await.expect_success();
 
@@ -31,8 +29,7 @@ async fn status_shows_the_erasure_date_before_any_request() {
 
 #[tokio::test]
 async fn refusal_lists_each_unfinished_group() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
+    let (app, member) = TestApp::spawn_with_member("Almaz").await;
     let organizer = app.create_member("Bekele").await;
     member.create_group(json!({ "name": "Own" })).await;
     app.clock.advance_time(TimeDelta::seconds(1));
@@ -44,7 +41,7 @@ async fn refusal_lists_each_unfinished_group() {
 
     let problem = response.expect_problem(409, "deletion_blocked");
     assert_eq!(
-        pick_fields(
+        select_fields(
             &problem["blockers"],
             &["groupName", "groupStatus", "isOrganizer"]
         ),
@@ -61,15 +58,14 @@ async fn unconfirmed_payout_blocks_deletion() {
 
     let problem = response.expect_problem(409, "deletion_blocked");
     assert_eq!(
-        pick_fields(&problem["blockers"], &["kind", "payoutKind"]),
+        select_fields(&problem["blockers"], &["kind", "payoutKind"]),
         json!([["unconfirmedPayout", "pot"]])
     );
 }
 
 #[tokio::test]
 async fn request_withdraws_pending_join_requests() {
-    let app = TestApp::spawn().await;
-    let organizer = app.create_member("Bekele").await;
+    let (app, organizer) = TestApp::spawn_with_member("Bekele").await;
     let member = app.create_member("Almaz").await;
     let group = organizer.create_group(json!({})).await;
     member.join_group(&group, 1).await;
@@ -82,8 +78,7 @@ async fn request_withdraws_pending_join_requests() {
 
 #[tokio::test]
 async fn pending_request_refuses_a_new_group() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
+    let (_app, member) = TestApp::spawn_with_member("Almaz").await;
     member.post_empty(DELETION_PATH).await.expect_success();
 
     let response = member.post("/groups", build_group_terms(json!({}))).await;
@@ -93,8 +88,7 @@ async fn pending_request_refuses_a_new_group() {
 
 #[tokio::test]
 async fn repeated_request_keeps_the_erasure_date() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
+    let (app, member) = TestApp::spawn_with_member("Almaz").await;
     let expected = member.post_empty(DELETION_PATH).await.expect_success();
     app.clock.advance_time(TimeDelta::days(3));
 
@@ -105,8 +99,7 @@ async fn repeated_request_keeps_the_erasure_date() {
 
 #[tokio::test]
 async fn request_cancelled_in_the_last_second_keeps_the_account() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
+    let (app, member) = TestApp::spawn_with_member("Almaz").await;
     member.post_empty(DELETION_PATH).await.expect_success();
     app.advance_time_and_run_jobs(TimeDelta::days(14) - TimeDelta::seconds(1))
         .await;

@@ -100,8 +100,7 @@ async fn erasure_deletes_stored_documents() {
 
 #[tokio::test]
 async fn documents_that_cannot_be_deleted_delay_no_other_erasure() {
-    let app = TestApp::spawn().await;
-    let blocked_member = app.create_member("Bekele").await;
+    let (app, blocked_member) = TestApp::spawn_with_member("Bekele").await;
     app.clock.advance_time(TimeDelta::seconds(1));
     let (member, _) = create_member_with_history(&app).await;
     let documents_directory = app.state.settings.data_directory.join("documents");

@@ -4,8 +4,7 @@ use crate::helpers::TestApp;
 
 #[tokio::test]
 async fn update_changes_only_the_given_fields() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
+    let (_app, member) = TestApp::spawn_with_member("Almaz").await;
     let mut expected = member.get("/me").await.expect_success();
     expected["language"] = json!("am");
     expected["showPhone"] = json!(true);
@@ -18,8 +17,7 @@ async fn update_changes_only_the_given_fields() {
 
 #[tokio::test]
 async fn profile_survives_a_restart() {
-    let mut app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
+    let (mut app, member) = TestApp::spawn_with_member("Almaz").await;
 
     app.restart().await;
 
@@ -39,8 +37,7 @@ async fn display_name_is_trimmed() {
 
 #[tokio::test]
 async fn blank_display_name_is_refused() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
+    let (_app, member) = TestApp::spawn_with_member("Almaz").await;
 
     let response = member.patch("/me", json!({ "displayName": " " })).await;
 
@@ -50,8 +47,7 @@ async fn blank_display_name_is_refused() {
 
 #[tokio::test]
 async fn member_cannot_change_their_role() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
+    let (_app, member) = TestApp::spawn_with_member("Almaz").await;
 
     let response = member.patch("/me", json!({ "role": "reviewer" })).await;
 

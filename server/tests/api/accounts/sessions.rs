@@ -11,8 +11,7 @@ impl Member {
 
 #[tokio::test]
 async fn list_has_the_current_session_first_and_no_other_members() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
+    let (app, member) = TestApp::spawn_with_member("Almaz").await;
     app.create_member("Bekele").await;
     app.clock.advance_time(TimeDelta::minutes(1));
     app.sign_in(&member.phone).await;
@@ -28,8 +27,7 @@ async fn list_has_the_current_session_first_and_no_other_members() {
 
 #[tokio::test]
 async fn pages_continue_without_repeating_a_session() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
+    let (app, member) = TestApp::spawn_with_member("Almaz").await;
     app.sign_in(&member.phone).await;
     app.sign_in(&member.phone).await;
     let expected = member.get("/sessions").await.expect_items();
@@ -42,8 +40,7 @@ async fn pages_continue_without_repeating_a_session() {
 
 #[tokio::test]
 async fn revocation_signs_out_only_that_session() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
+    let (app, member) = TestApp::spawn_with_member("Almaz").await;
     let lost_phone = app.sign_in(&member.phone).await;
 
     let path = lost_phone.get_session_path().await;

@@ -8,7 +8,7 @@ use futures_util::future::{join_all, select_all};
 use serde_json::json;
 use tokio::net::{TcpListener, TcpStream};
 use zur::gateways::http_payment::{HttpPaymentGateway, PaymentProviderSettings};
-use zur::jobs::{JOBS, Scheduler};
+use zur::jobs::JOBS;
 use zur_test_support::{FakeProvider, ProviderBehavior};
 
 use crate::helpers::{Member, TestApp, get_string};
@@ -36,12 +36,6 @@ async fn wait_for_first_draw(app: &TestApp) {
     }
 }
 
-async fn start_scheduler(app: &TestApp) -> Scheduler {
-    Scheduler::start(app.state.clone().into_inner(), JOBS)
-        .await
-        .unwrap()
-}
-
 async fn assert_paid_amount(member: &Member) {
     let dashboard = member.get("/dashboard").await.expect_success();
     assert_eq!(dashboard["totalPaid"], 50_000);
@@ -62,7 +56,7 @@ async fn hung_provider_blocks_neither_webhooks_nor_draws() {
     let create_payment = || Box::pin(member.create_payment(json!({ "amount": 50_000 })));
     let provider_ref = get_string(&create_payment().await, "providerRef");
     app.provider.set_behavior(ProviderBehavior::Hang);
-    let _scheduler = start_scheduler(&app).await;
+    let _scheduler = app.start_scheduler(JOBS).await;
 
     let complete_other_work = async {
         while app.provider.get_initiate_count() <= HUNG_CALL_COUNT {
@@ -110,13 +104,9 @@ async fn hung_push_relay_blocks_neither_payments_nor_draws() {
     let sender = Arc::new(create_push_sender(url));
     let app = TestApp::spawn_with_gateways(|gateways| gateways.push_sender = Some(sender)).await;
     let member = app.create_member_with_dues(1).await;
-    let registration = json!({ "token": "device-token", "platform": "android" });
-    member
-        .put("/me/push-token", registration)
-        .await
-        .expect_success();
+    member.register_push_token("device-token").await;
     app.pay_first_due(&member).await;
-    let _scheduler = start_scheduler(&app).await;
+    let _scheduler = app.start_scheduler(JOBS).await;
     let _connections = accept_connections(&listener, 1).await;
 
     wait_for_first_draw(&app).await;

@@ -1,8 +1,8 @@
 use chrono::TimeDelta;
 use serde_json::json;
 
-use super::scenario::{GroupScenario, collect_field};
-use crate::helpers::{TestApp, build_group_terms};
+use super::scenario::GroupScenario;
+use crate::helpers::{TestApp, build_group_terms, select_field};
 
 #[tokio::test]
 async fn private_group_opens_with_a_join_code_and_its_pot() {
@@ -58,8 +58,7 @@ async fn values_at_their_limits_are_accepted() {
 
 #[tokio::test]
 async fn each_invalid_value_is_refused_with_its_code() {
-    let app = TestApp::spawn().await;
-    let organizer = app.create_member("Almaz").await;
+    let (_app, organizer) = TestApp::spawn_with_member("Almaz").await;
     let cases = [
         (json!({ "name": " ab " }), "text_too_short"),
         (json!({ "name": "a".repeat(61) }), "text_too_long"),
@@ -195,8 +194,7 @@ async fn fifty_first_unfinished_group_is_refused_until_one_ends() {
 
 #[tokio::test]
 async fn creation_is_refused_during_a_deletion_request() {
-    let app = TestApp::spawn().await;
-    let user = app.create_member("Almaz").await;
+    let (_app, user) = TestApp::spawn_with_member("Almaz").await;
     user.post_empty("/me/deletion-request")
         .await
         .expect_success();
@@ -208,8 +206,7 @@ async fn creation_is_refused_during_a_deletion_request() {
 
 #[tokio::test]
 async fn schedule_preview_gives_the_pot_and_clamped_month_ends() {
-    let app = TestApp::spawn().await;
-    let user = app.create_member("Almaz").await;
+    let (_app, user) = TestApp::spawn_with_member("Almaz").await;
     let query = "cycle=monthly&shareAmount=50000&totalShares=3&startDate=2028-01-31&drawTime=18:00";
 
     let preview = user
@@ -219,15 +216,14 @@ async fn schedule_preview_gives_the_pot_and_clamped_month_ends() {
 
     assert_eq!(preview["potAmount"], 150_000);
     assert_eq!(
-        collect_field(preview["schedule"].as_array().unwrap(), "dueDate"),
+        select_field(preview["schedule"].as_array().unwrap(), "dueDate"),
         json!(["2028-01-31", "2028-02-29", "2028-03-31"])
     );
 }
 
 #[tokio::test]
 async fn schedule_preview_refuses_an_unbounded_round_count() {
-    let app = TestApp::spawn().await;
-    let user = app.create_member("Almaz").await;
+    let (_app, user) = TestApp::spawn_with_member("Almaz").await;
     let query =
         "cycle=daily&shareAmount=100&totalShares=4000000000&startDate=2027-04-01&drawTime=18:00";
 

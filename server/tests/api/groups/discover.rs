@@ -2,8 +2,8 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 use url::form_urlencoded;
 
-use super::scenario::{collect_field, fetch_all_pages};
-use crate::helpers::{Member, TestApp, get_string};
+use super::scenario::fetch_all_pages;
+use crate::helpers::{Member, TestApp, get_string, select_field};
 
 struct DiscoverScenario {
     app: TestApp,
@@ -31,7 +31,7 @@ impl DiscoverScenario {
 
     async fn list_names(&self, query: &str) -> Value {
         let groups = fetch_all_pages(&self.reviewer, &format!("/groups/discover?{query}")).await;
-        collect_field(&groups, "name")
+        select_field(&groups, "name")
     }
 }
 

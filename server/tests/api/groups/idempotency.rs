@@ -4,12 +4,6 @@ use serde_json::{Value, json};
 
 use crate::helpers::{ApiResponse, Member, TestApp, build_group_terms};
 
-async fn spawn_app_with_organizer() -> (TestApp, Member) {
-    let app = TestApp::spawn().await;
-    let organizer = app.create_member("Almaz Bekele").await;
-    (app, organizer)
-}
-
 async fn post_group(organizer: &Member, idempotency_key: &str, overrides: Value) -> ApiResponse {
     let terms = build_group_terms(overrides);
     organizer
@@ -29,7 +23,7 @@ async fn count_groups(organizer: &Member) -> usize {
 
 #[tokio::test]
 async fn concurrent_requests_with_one_key_return_one_group() {
-    let (_app, organizer) = spawn_app_with_organizer().await;
+    let (_app, organizer) = TestApp::spawn_with_member("Almaz Bekele").await;
 
     let groups = join_all((0..8).map(|_| create_group_with_key(&organizer))).await;
 
@@ -39,7 +33,7 @@ async fn concurrent_requests_with_one_key_return_one_group() {
 
 #[tokio::test]
 async fn replay_after_the_start_date_returns_the_group() {
-    let (app, organizer) = spawn_app_with_organizer().await;
+    let (app, organizer) = TestApp::spawn_with_member("Almaz Bekele").await;
     let group = create_group_with_key(&organizer).await;
 
     app.clock.advance_time(TimeDelta::days(1));
@@ -49,7 +43,7 @@ async fn replay_after_the_start_date_returns_the_group() {
 
 #[tokio::test]
 async fn same_key_with_other_terms_is_refused() {
-    let (_app, organizer) = spawn_app_with_organizer().await;
+    let (_app, organizer) = TestApp::spawn_with_member("Almaz Bekele").await;
     create_group_with_key(&organizer).await;
 
     let response = post_group(&organizer, "key", json!({ "totalShares": 3 })).await;
@@ -60,7 +54,7 @@ async fn same_key_with_other_terms_is_refused() {
 
 #[tokio::test]
 async fn refused_request_leaves_its_key_unused() {
-    let (_app, organizer) = spawn_app_with_organizer().await;
+    let (_app, organizer) = TestApp::spawn_with_member("Almaz Bekele").await;
 
     let response = post_group(&organizer, "key", json!({ "totalShares": 101 })).await;
 
@@ -70,7 +64,7 @@ async fn refused_request_leaves_its_key_unused() {
 
 #[tokio::test]
 async fn keys_of_different_organizers_are_independent() {
-    let (app, organizer) = spawn_app_with_organizer().await;
+    let (app, organizer) = TestApp::spawn_with_member("Almaz Bekele").await;
     let group = create_group_with_key(&organizer).await;
 
     let other_group = create_group_with_key(&app.create_member("Dawit Alemu").await).await;
@@ -80,7 +74,7 @@ async fn keys_of_different_organizers_are_independent() {
 
 #[tokio::test]
 async fn identical_requests_without_a_key_each_create_a_group() {
-    let (_app, organizer) = spawn_app_with_organizer().await;
+    let (_app, organizer) = TestApp::spawn_with_member("Almaz Bekele").await;
 
     join_all((0..2).map(|_| organizer.create_group(json!({})))).await;
 
@@ -89,7 +83,7 @@ async fn identical_requests_without_a_key_each_create_a_group() {
 
 #[tokio::test]
 async fn malformed_key_is_refused() {
-    let (_app, organizer) = spawn_app_with_organizer().await;
+    let (_app, organizer) = TestApp::spawn_with_member("Almaz Bekele").await;
 
     for key in [String::new(), "k".repeat(129)] {
         let response = post_group(&organizer, &key, json!({})).await;

@@ -1,7 +1,8 @@
 use chrono::TimeDelta;
 use serde_json::json;
 
-use super::scenario::{GroupScenario, collect_field, fetch_all_pages};
+use super::scenario::{GroupScenario, fetch_all_pages};
+use crate::helpers::select_field;
 
 #[tokio::test]
 async fn groups_are_paged_by_status_with_running_ones_first() {
@@ -27,7 +28,7 @@ async fn groups_are_paged_by_status_with_running_ones_first() {
     let groups = fetch_all_pages(organizer, "/groups?limit=2").await;
 
     assert_eq!(
-        collect_field(&groups, "status"),
+        select_field(&groups, "status"),
         json!([
             "active",
             "open",
@@ -38,7 +39,7 @@ async fn groups_are_paged_by_status_with_running_ones_first() {
         ])
     );
     assert_eq!(
-        collect_field(&groups, "drawnRoundCount"),
+        select_field(&groups, "drawnRoundCount"),
         json!([1, 0, 0, 0, 2, 0])
     );
 }

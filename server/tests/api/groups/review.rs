@@ -1,8 +1,8 @@
 use chrono::TimeDelta;
 use serde_json::json;
 
-use super::scenario::{GroupScenario, collect_field, fetch_all_pages};
-use crate::helpers::get_string;
+use super::scenario::{GroupScenario, fetch_all_pages};
+use crate::helpers::{get_string, select_field};
 
 #[tokio::test]
 async fn approval_opens_and_verifies_the_group() {
@@ -95,7 +95,7 @@ async fn decisions_are_written_to_the_audit_log() {
         .expect_items();
 
     assert_eq!(
-        collect_field(&entries, "action"),
+        select_field(&entries, "action"),
         json!(["groupApproved", "groupRejected"])
     );
 }
@@ -112,7 +112,7 @@ async fn queue_pages_through_submitted_groups_oldest_first() {
     let groups = fetch_all_pages(&scenario.reviewer, "/review/groups?limit=2").await;
 
     assert_eq!(
-        collect_field(&groups, "name"),
+        select_field(&groups, "name"),
         json!(["Merkato Traders", "Second", "Third"])
     );
 }

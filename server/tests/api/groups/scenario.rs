@@ -165,11 +165,6 @@ impl Member {
     }
 }
 
-/// The value of `key` in each of `items`, as a JSON array.
-pub fn collect_field(items: &[Value], key: &str) -> Value {
-    items.iter().map(|item| item[key].clone()).collect()
-}
-
 /// Follows `nextCursor` from `path`, which has a query string, and returns the items of all pages.
 pub async fn fetch_all_pages(user: &Member, path: &str) -> Vec<Value> {
     let mut page = user.get(path).await.expect_success();

@@ -2,7 +2,8 @@ use chrono::TimeDelta;
 use futures_util::future::join_all;
 use serde_json::json;
 
-use super::scenario::{GroupScenario, collect_field};
+use super::scenario::GroupScenario;
+use crate::helpers::select_field;
 
 async fn count_rows(scenario: &GroupScenario) -> (u32, u32, u32) {
     sqlx::query_as(
@@ -30,8 +31,8 @@ async fn start_creates_the_rounds_of_the_shown_schedule() {
     let shown_schedule = scenario.group["schedule"].as_array().unwrap();
     assert_eq!(group["status"], "active");
     assert_eq!(
-        collect_field(&rounds, "drawAt"),
-        collect_field(shown_schedule, "drawAt")
+        select_field(&rounds, "drawAt"),
+        select_field(shown_schedule, "drawAt")
     );
 }
 
@@ -45,7 +46,7 @@ async fn shares_are_numbered_in_join_order() {
 
     let members = scenario.list_members(&member).await;
     assert_eq!(
-        collect_field(&members, "shareIndexes"),
+        select_field(&members, "shareIndexes"),
         json!([[1], [2, 3, 4], [5]])
     );
 }

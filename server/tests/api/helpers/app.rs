@@ -17,6 +17,7 @@ use zur::gateways::http_payment::HttpPaymentGateway;
 use zur::http::State;
 use zur::http::limits::RequestLimits;
 use zur::http::server::{ServerOptions, start_server};
+use zur::jobs::{Job, Scheduler};
 use zur::state::{AppState, Settings};
 use zur_test_support::{AdjustableClock, FakeProvider, SeededRandomSource, SmsRecorder};
 
@@ -46,6 +47,12 @@ pub struct TestApp {
 impl TestApp {
     pub async fn spawn() -> Self {
         Self::spawn_with_gateways(|_| {}).await
+    }
+
+    pub async fn spawn_with_member(display_name: &str) -> (Self, Member) {
+        let app = Self::spawn().await;
+        let member = app.create_member(display_name).await;
+        (app, member)
     }
 
     /// `replace_gateways` can exchange any of the default fakes.
@@ -110,6 +117,12 @@ impl TestApp {
 
     pub async fn run_jobs(&self) {
         zur::jobs::run_all_jobs(&self.state).await.unwrap();
+    }
+
+    pub async fn start_scheduler(&self, jobs: &'static [Job]) -> Scheduler {
+        Scheduler::start(self.state.clone().into_inner(), jobs)
+            .await
+            .unwrap()
     }
 
     /// `clock.advance_time` moves the clock without running the jobs.

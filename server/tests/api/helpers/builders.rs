@@ -3,15 +3,7 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{ApiResponse, Member, START_DATE, TestApp};
-
-#[track_caller]
-pub fn get_string(object: &Value, key: &str) -> String {
-    let Some(text) = object[key].as_str() else {
-        panic!("{key} is not a string in {object}");
-    };
-    text.to_owned()
-}
+use super::{ApiResponse, Member, START_DATE, TestApp, get_string};
 
 /// A private weekly group of two 500-birr shares whose first draw is at 18:00 on [`START_DATE`],
 /// with the fields of `overrides`.
@@ -57,6 +49,11 @@ impl Member {
         let membership = member.join_group(group, share_count).await;
         let path = format!("/memberships/{}/approve", get_string(&membership, "id"));
         self.post_empty(&path).await.expect_success()
+    }
+
+    pub async fn register_push_token(&self, token: &str) -> Value {
+        let body = json!({ "token": token, "platform": "android" });
+        self.put("/me/push-token", body).await.expect_success()
     }
 
     /// Returns the first 200 open dues, in priority order.

@@ -1,8 +1,8 @@
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 
-use crate::groups::scenario::{GroupScenario, collect_field, fetch_all_pages};
-use crate::helpers::Member;
+use crate::groups::scenario::{GroupScenario, fetch_all_pages};
+use crate::helpers::{Member, select_field};
 
 async fn show_phone(user: &Member) {
     user.patch("/me", json!({ "showPhone": true }))
@@ -11,7 +11,7 @@ async fn show_phone(user: &Member) {
 }
 
 async fn list_field(scenario: &GroupScenario, viewer: &Member, key: &str) -> Value {
-    collect_field(&scenario.list_members(viewer).await, key)
+    select_field(&scenario.list_members(viewer).await, key)
 }
 
 #[tokio::test]
@@ -37,7 +37,7 @@ async fn pages_hold_each_membership_once() {
 
     let members = fetch_all_pages(&scenario.organizer, &path).await;
 
-    assert_eq!(collect_field(&members, "shares"), json!([1, 2, 3, 1]));
+    assert_eq!(select_field(&members, "shares"), json!([1, 2, 3, 1]));
 }
 
 #[tokio::test]

@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 
-use super::{notify_member, spawn_app_with_member};
-use crate::helpers::{Member, get_string};
+use super::notify_member;
+use crate::helpers::{Member, TestApp, get_string};
 
 async fn get_unread_count(member: &Member) -> Value {
     member.get("/notifications/unread-count").await.body["unreadCount"].clone()
@@ -14,7 +14,7 @@ async fn build_read_path(member: &Member) -> String {
 
 #[tokio::test]
 async fn item_has_a_type_and_a_structured_body() {
-    let (app, member) = spawn_app_with_member().await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     notify_member(&app, &member, 500).await;
 
     let items = member.get("/notifications").await.expect_items();
@@ -28,7 +28,7 @@ async fn item_has_a_type_and_a_structured_body() {
 
 #[tokio::test]
 async fn inbox_pages_newest_first() {
-    let (app, member) = spawn_app_with_member().await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     notify_member(&app, &member, 1).await;
     notify_member(&app, &member, 2).await;
 
@@ -43,7 +43,7 @@ async fn inbox_pages_newest_first() {
 
 #[tokio::test]
 async fn marking_one_read_leaves_the_others_unread() {
-    let (app, member) = spawn_app_with_member().await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     notify_member(&app, &member, 1).await;
     notify_member(&app, &member, 2).await;
 
@@ -55,7 +55,7 @@ async fn marking_one_read_leaves_the_others_unread() {
 
 #[tokio::test]
 async fn marking_all_read_affects_only_the_signed_in_member() {
-    let (app, member) = spawn_app_with_member().await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let other_member = app.create_member("Dawit").await;
     for recipient in [&member, &member, &other_member] {
         notify_member(&app, recipient, 1).await;
@@ -70,7 +70,7 @@ async fn marking_all_read_affects_only_the_signed_in_member() {
 
 #[tokio::test]
 async fn another_members_item_is_not_found() {
-    let (app, member) = spawn_app_with_member().await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let other_member = app.create_member("Dawit").await;
     notify_member(&app, &member, 1).await;
 

@@ -7,12 +7,6 @@ use zur::notifications::queries::insert_notifications;
 
 use crate::helpers::{Member, TestApp};
 
-async fn spawn_app_with_member() -> (TestApp, Member) {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
-    (app, member)
-}
-
 /// Adds an overdue notice of `birr` to the member's inbox.
 async fn notify_member(app: &TestApp, member: &Member, birr: i64) {
     let user_ids = [member.id];

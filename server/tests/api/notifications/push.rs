@@ -2,18 +2,13 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 use zur::notifications::push::deliver_pushes;
 
-use super::{notify_member, spawn_app_with_member};
+use super::notify_member;
 use crate::helpers::{Member, PushBehavior, TestApp, get_string};
-
-async fn register_token(member: &Member, token: &str) -> Value {
-    let body = json!({ "token": token, "platform": "android" });
-    member.put("/me/push-token", body).await.expect_success()
-}
 
 /// One push of a 1,500-birr overdue notice waits in the outbox.
 async fn spawn_app_with_queued_push() -> (TestApp, Member) {
-    let (app, member) = spawn_app_with_member().await;
-    register_token(&member, "phone").await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
+    member.register_push_token("phone").await;
     notify_member(&app, &member, 1_500).await;
     (app, member)
 }
@@ -60,9 +55,10 @@ async fn push_is_in_the_members_language() {
 
 #[tokio::test]
 async fn each_phone_gets_the_push_once() {
-    let (app, member) = spawn_app_with_member().await;
-    register_token(&member, "phone").await;
-    register_token(&app.sign_in(&member.phone).await, "tablet").await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
+    member.register_push_token("phone").await;
+    let tablet = app.sign_in(&member.phone).await;
+    tablet.register_push_token("tablet").await;
     notify_member(&app, &member, 1).await;
 
     let (first, second) = tokio::join!(deliver_pushes(&app.state), deliver_pushes(&app.state));
@@ -131,7 +127,7 @@ async fn token_moves_to_the_account_that_registered_it_last() {
     let (app, first_member) = spawn_app_with_queued_push().await;
     let second_member = app.create_member("Dawit").await;
 
-    register_token(&second_member, "phone").await;
+    second_member.register_push_token("phone").await;
     notify_member(&app, &first_member, 1).await;
     notify_member(&app, &second_member, 2).await;
     app.run_jobs().await;
@@ -158,7 +154,7 @@ async fn registration_reports_a_missing_relay() {
     let app = TestApp::spawn_with_gateways(|gateways| gateways.push_sender = None).await;
     let member = app.create_member("Selam").await;
 
-    let registration = register_token(&member, "phone").await;
+    let registration = member.register_push_token("phone").await;
 
     assert_eq!(registration["isPushEnabled"], false);
 }

@@ -109,8 +109,7 @@ async fn audit_of_a_directory_without_a_database_fails() {
 
 #[tokio::test]
 async fn role_changes_act_on_the_next_request() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Almaz").await;
+    let (app, member) = TestApp::spawn_with_member("Almaz").await;
     let data_directory = &app.state.settings.data_directory;
 
     expect_command_success(data_directory, &["grant-reviewer", &member.phone]).await;

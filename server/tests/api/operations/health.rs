@@ -1,5 +1,4 @@
 use chrono::TimeDelta;
-use serde_json::json;
 
 use crate::helpers::{TestApp, parse_time};
 
@@ -21,11 +20,7 @@ async fn health_reports_the_draw_delay_until_the_job_runs() {
 async fn health_reports_undelivered_pushes() {
     let app = TestApp::spawn().await;
     let member = app.create_member_with_dues(1).await;
-    let registration = json!({ "token": "device-token", "platform": "android" });
-    member
-        .put("/me/push-token", registration)
-        .await
-        .expect_success();
+    member.register_push_token("device-token").await;
 
     app.pay_first_due(&member).await;
 

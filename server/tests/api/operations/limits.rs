@@ -171,8 +171,7 @@ async fn oversized_body_is_refused_with_the_limit() {
 
 #[tokio::test]
 async fn page_size_outside_1_to_200_is_refused() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Hana Girma").await;
+    let (_app, member) = TestApp::spawn_with_member("Hana Girma").await;
 
     for limit in [0, 201, u32::MAX] {
         let response = member.get(&format!("/dues?limit={limit}")).await;

@@ -8,12 +8,6 @@ use crate::helpers::TestApp;
 const EVERY_SECOND: &str = "* * * * * *";
 const EVERY_LEAP_DAY: &str = "0 0 0 29 2 *";
 
-async fn start_scheduler(app: &TestApp, jobs: &'static [Job]) -> Scheduler {
-    Scheduler::start(app.state.clone().into_inner(), jobs)
-        .await
-        .unwrap()
-}
-
 #[tokio::test]
 async fn every_job_has_a_valid_schedule() {
     let app = TestApp::spawn().await;
@@ -36,7 +30,7 @@ async fn job_runs_at_start_up() {
     }];
     let app = TestApp::spawn().await;
 
-    let scheduler = start_scheduler(&app, &TEST_JOBS).await;
+    let scheduler = app.start_scheduler(&TEST_JOBS).await;
     scheduler.stop().await.unwrap();
 
     assert_eq!(RUNS.available_permits(), 1);
@@ -66,7 +60,7 @@ async fn stuck_job_neither_overlaps_itself_nor_stops_a_failing_one_from_repeatin
     ];
     let app = TestApp::spawn().await;
 
-    let _scheduler = start_scheduler(&app, &TEST_JOBS).await;
+    let _scheduler = app.start_scheduler(&TEST_JOBS).await;
     FAILED_RUNS.acquire_many(3).await.unwrap().forget();
 
     assert_eq!(STUCK_RUN_COUNT.load(Ordering::SeqCst), 1);

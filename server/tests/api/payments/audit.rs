@@ -11,10 +11,7 @@ use super::scenario::Scenario;
 async fn list_violated_invariants(corrupting_sql: &'static str) -> Vec<u8> {
     let scenario = Scenario::create().await;
     scenario.pay_amount(60_000).await;
-    scenario
-        .app
-        .advance_time_and_run_jobs(TimeDelta::days(8))
-        .await;
+    scenario.run_jobs_after(TimeDelta::days(8)).await;
     scenario.app.assert_ledger_is_clean().await;
 
     scenario.app.execute_sql(corrupting_sql).await.unwrap();

@@ -4,8 +4,8 @@ use serde_json::{Value, json};
 use zur::gateways::http_payment::SIGNATURE_HEADER;
 use zur_test_support::sign_webhook;
 
-use super::scenario::{INITIAL_BALANCES, Scenario, select_fields};
-use crate::helpers::ApiResponse;
+use super::scenario::{INITIAL_BALANCES, Scenario};
+use crate::helpers::{ApiResponse, select_fields};
 
 fn build_confirmation_body(provider_ref: &Value) -> Vec<u8> {
     let event =

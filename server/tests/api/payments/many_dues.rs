@@ -55,8 +55,7 @@ async fn typed_amount_over_more_than_2000_dues_is_refused() {
 
 #[tokio::test]
 async fn more_than_2000_due_ids_are_refused() {
-    let app = TestApp::spawn().await;
-    let payer = app.create_member("Selam").await;
+    let (_app, payer) = TestApp::spawn_with_member("Selam").await;
     let due_ids: Vec<Uuid> = (0..2001).map(Uuid::from_u128).collect();
 
     let response = payer

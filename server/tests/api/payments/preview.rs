@@ -1,8 +1,8 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::scenario::{Scenario, select_fields};
-use crate::helpers::{ApiResponse, TestApp};
+use super::scenario::Scenario;
+use crate::helpers::{ApiResponse, TestApp, select_fields};
 
 async fn post_preview(scenario: &Scenario, body: Value) -> ApiResponse {
     scenario.payer.post("/payments/preview", body).await
@@ -87,8 +87,7 @@ async fn future_rounds_are_marked_as_paid_ahead() {
 
 #[tokio::test]
 async fn line_sums_a_rounds_shares_and_counts_unpaid_ones_in_its_balance() {
-    let app = TestApp::spawn().await;
-    let payer = app.create_member("Selam").await;
+    let (app, payer) = TestApp::spawn_with_member("Selam").await;
     let other_member = app.create_member("Abebe").await;
     let holdings = [(&payer, 3), (&other_member, 1)];
     app.create_started_group(&holdings, json!({})).await;

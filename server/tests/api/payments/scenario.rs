@@ -126,11 +126,3 @@ impl Scenario {
         .unwrap()
     }
 }
-
-/// Reduces each element of `items` to the array of its values for `keys`.
-pub fn select_fields(items: &Value, keys: &[&str]) -> Value {
-    let items = items.as_array().expect("items is no array").iter();
-    items
-        .map(|item| Value::from_iter(keys.iter().map(|key| item[*key].clone())))
-        .collect()
-}

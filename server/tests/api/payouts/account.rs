@@ -30,8 +30,7 @@ async fn change_to_bank_account(app: &TestApp, member: &Member) -> Value {
 
 #[tokio::test]
 async fn default_account_is_the_wallet_on_the_members_number() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
+    let (_app, member) = TestApp::spawn_with_member("Selam").await;
 
     let account = member.get("/me/payout-account").await.expect_success();
 
@@ -49,8 +48,7 @@ async fn default_account_is_the_wallet_on_the_members_number() {
 
 #[tokio::test]
 async fn bank_account_number_is_stored_without_separators() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
 
     change_to_bank_account(&app, &member).await;
 
@@ -60,8 +58,7 @@ async fn bank_account_number_is_stored_without_separators() {
 
 #[tokio::test]
 async fn wallet_number_is_normalized() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let code = request_code(&app, &member).await;
 
     let response = put_account(&member, "wallet", "092 233 4455", &code).await;
@@ -71,8 +68,7 @@ async fn wallet_number_is_normalized() {
 
 #[tokio::test]
 async fn invalid_account_number_does_not_consume_the_code() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let code = request_code(&app, &member).await;
 
     let invalid = put_account(&member, "bank", "12x456", &code).await;
@@ -84,8 +80,7 @@ async fn invalid_account_number_does_not_consume_the_code() {
 
 #[tokio::test]
 async fn used_code_cannot_change_the_account_again() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let code = request_code(&app, &member).await;
     let first = put_account(&member, "bank", "111111", &code).await;
     first.expect_success();
@@ -99,8 +94,7 @@ async fn used_code_cannot_change_the_account_again() {
 
 #[tokio::test]
 async fn change_notifies_the_member() {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam").await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
 
     change_to_bank_account(&app, &member).await;
 

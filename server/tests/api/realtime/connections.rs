@@ -3,11 +3,11 @@ use tokio_tungstenite::tungstenite::client::ClientRequestBuilder;
 use tokio_tungstenite::tungstenite::{Error, Message};
 
 use super::socket::{TestSocket, build_handshake};
-use crate::helpers::{Member, TestApp, get_string};
+use crate::helpers::{TestApp, get_string};
 
 #[tokio::test]
 async fn token_in_the_subprotocols_is_accepted() {
-    let (app, member) = spawn_app_with_member().await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let handshake = build_handshake(&app, "/ws")
         .with_sub_protocol("zur.v1")
         .with_sub_protocol(format!("bearer.{}", member.get_access_token().await));
@@ -28,7 +28,7 @@ async fn invalid_token_is_refused() {
 
 #[tokio::test]
 async fn token_in_the_url_is_refused() {
-    let (app, member) = spawn_app_with_member().await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
 
     let path = format!("/ws?token={}", member.get_access_token().await);
 
@@ -37,7 +37,7 @@ async fn token_in_the_url_is_refused() {
 
 #[tokio::test]
 async fn request_without_an_upgrade_gets_a_problem() {
-    let (_app, member) = spawn_app_with_member().await;
+    let (_app, member) = TestApp::spawn_with_member("Selam").await;
 
     let response = member.get("/ws").await;
 
@@ -46,7 +46,7 @@ async fn request_without_an_upgrade_gets_a_problem() {
 
 #[tokio::test]
 async fn revocation_closes_only_the_sockets_of_that_session() {
-    let (app, member) = spawn_app_with_member().await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let session = member.get("/sessions").await.expect_items().remove(0);
     let other_phone = app.sign_in(&member.phone).await;
     let mut revoked_socket = TestSocket::connect(&app, &member).await;
@@ -61,7 +61,7 @@ async fn revocation_closes_only_the_sockets_of_that_session() {
 
 #[tokio::test]
 async fn token_expiry_closes_the_socket() {
-    let (app, member) = spawn_app_with_member().await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let mut socket = TestSocket::connect(&app, &member).await;
 
     app.advance_time_and_run_jobs(TimeDelta::minutes(15)).await;
@@ -71,7 +71,7 @@ async fn token_expiry_closes_the_socket() {
 
 #[tokio::test]
 async fn shutdown_closes_the_socket() {
-    let (app, member) = spawn_app_with_member().await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let mut socket = TestSocket::connect(&app, &member).await;
 
     app.state.hub.close_all_sockets();
@@ -81,7 +81,7 @@ async fn shutdown_closes_the_socket() {
 
 #[tokio::test]
 async fn eleventh_socket_of_a_user_closes_the_oldest() {
-    let (app, member) = spawn_app_with_member().await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
 
     let mut sockets = Vec::new();
     for _ in 0..11 {
@@ -94,7 +94,7 @@ async fn eleventh_socket_of_a_user_closes_the_oldest() {
 
 #[tokio::test]
 async fn ping_is_answered() {
-    let (app, member) = spawn_app_with_member().await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let mut socket = TestSocket::connect(&app, &member).await;
 
     socket.send_message(Message::Ping("1".into())).await;
@@ -104,7 +104,7 @@ async fn ping_is_answered() {
 
 #[tokio::test]
 async fn invalid_message_closes_the_socket() {
-    let (app, member) = spawn_app_with_member().await;
+    let (app, member) = TestApp::spawn_with_member("Selam").await;
     let invalid_messages = [
         Message::text("join"),
         Message::text(r#"{"type": "join", "channel": "group:1"}"#),
@@ -117,12 +117,6 @@ async fn invalid_message_closes_the_socket() {
         socket.send_message(message).await;
         assert_eq!(socket.receive_close_code().await, 4400);
     }
-}
-
-async fn spawn_app_with_member() -> (TestApp, Member) {
-    let app = TestApp::spawn().await;
-    let member = app.create_member("Selam Tesfaye").await;
-    (app, member)
 }
 
 async fn get_refusal_status(handshake: ClientRequestBuilder) -> u16 {

@@ -64,8 +64,7 @@ async fn pot_never_settles_dues_of_another_group() {
 
 #[tokio::test]
 async fn deductions_above_the_pot_give_a_zero_payout_and_leave_the_rest_owed() {
-    let app = TestApp::spawn().await;
-    let organizer = app.create_member("Dawit Alemu").await;
+    let (app, organizer) = TestApp::spawn_with_member("Dawit Alemu").await;
     let debtor = app.create_member("Abel Kebede").await;
     let holdings = [(&organizer, 2), (&debtor, 3)];
     let group = app.create_started_group(&holdings, json!({})).await;

@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 
 use super::{TwoShareGroup, get_round, list_rounds, replace_seeds, run_jobs_at_draw_time};
-use crate::helpers::{get_string, parse_time};
+use crate::helpers::{get_string, parse_time, select_field};
 
 #[tokio::test]
 async fn list_has_each_share_with_its_owner() {
@@ -125,9 +125,4 @@ async fn rounds_are_refused_to_outsiders_and_reviewers() {
         outsider.get(path).await.expect_problem(404, "not_found");
         reviewer.get(path).await.expect_problem(403, "forbidden");
     }
-}
-
-fn select_field(objects: &Value, key: &str) -> Value {
-    let objects = objects.as_array().unwrap().iter();
-    objects.map(|object| object[key].clone()).collect()
 }
