@@ -11,9 +11,16 @@ const HOMOPHONE_SERIES: [(char, char, char); 5] = [
     ('ፀ', 'ፇ', 'ጸ'),
 ];
 
-/// Folds case, whitespace and the Amharic letters that sound alike.
+/// iOS types a curly apostrophe where Android types a straight one.
+const APOSTROPHES: [char; 4] = ['\'', '‘', '’', 'ʼ'];
+const ETHIOPIC_WORDSPACE: char = '፡';
+
+/// Folds case, word separators and the Amharic letters that sound alike, and drops apostrophes.
 pub fn fold_search_text(text: &str) -> String {
-    normalize_line(text)
+    let words = text
+        .replace(APOSTROPHES, "")
+        .replace(ETHIOPIC_WORDSPACE, " ");
+    normalize_line(&words)
         .to_lowercase()
         .chars()
         .map(fold_homophone)
@@ -47,6 +54,18 @@ mod tests {
         for (input, expected) in cases {
             assert_eq!(fold_search_text(input), expected);
         }
+    }
+
+    #[test]
+    fn apostrophes_are_dropped() {
+        for input in ["Women's", "Women’s", "Womens"] {
+            assert_eq!(fold_search_text(input), "womens");
+        }
+    }
+
+    #[test]
+    fn ethiopic_wordspace_is_a_space() {
+        assert_eq!(fold_search_text("የቢሮ፡ እቁብ፡"), "የቢሮ እቁብ");
     }
 
     #[test]

@@ -64,12 +64,13 @@ pub fn remove_separators(input: &str) -> String {
     )
 }
 
-/// Control characters, zero-width spaces and the direction marks that come with pasted text.
+/// Control characters, the soft hyphens, zero-width spaces and direction marks that come with
+/// pasted text, and the Hangul filler, which people paste to leave a name blank.
 fn is_invisible_character(character: char) -> bool {
     (character.is_control() && !character.is_whitespace())
         || matches!(
             character,
-            '\u{200B}' | '\u{200E}' | '\u{200F}' | '\u{202A}'..='\u{202E}' | '\u{2060}'..='\u{2069}' | '\u{FEFF}'
+            '\u{AD}' | '\u{200B}' | '\u{200E}' | '\u{200F}' | '\u{202A}'..='\u{202E}' | '\u{2060}'..='\u{2069}' | '\u{3164}' | '\u{FEFF}'
         )
 }
 
@@ -120,7 +121,7 @@ mod tests {
         };
 
         assert_eq!(
-            parse_line("name", " \u{200B} ", 1..=60),
+            parse_line("name", " \u{AD}\u{200B}\u{3164} ", 1..=60),
             Err(expected_error)
         );
     }

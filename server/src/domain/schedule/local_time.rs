@@ -23,10 +23,12 @@ const TIME_FORMAT: &str = "%H:%M";
 pub struct DrawTime(pub NaiveTime);
 
 impl TryFrom<String> for DrawTime {
-    type Error = chrono::ParseError;
+    type Error = &'static str;
 
     fn try_from(text: String) -> Result<Self, Self::Error> {
-        NaiveTime::parse_from_str(&text, TIME_FORMAT).map(Self)
+        NaiveTime::parse_from_str(&text, TIME_FORMAT)
+            .map(Self)
+            .map_err(|_| "drawTime must be HH:MM, from 00:00 to 23:59")
     }
 }
 
