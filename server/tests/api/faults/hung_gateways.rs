@@ -9,11 +9,11 @@ use serde_json::json;
 use tokio::net::{TcpListener, TcpStream};
 use zur::gateways::http_payment::{HttpPaymentGateway, PaymentProviderSettings};
 use zur::jobs::JOBS;
-use zur_test_support::{FakeProvider, ProviderBehavior};
+use zur_test_support::{FakeProvider, ProviderBehavior, bind_listener};
 
 use crate::helpers::{Member, TestApp, get_string};
 use crate::operations::push_relay::create_push_sender;
-use crate::operations::smtp::{bind_listener, create_sms_sender};
+use crate::operations::smtp::create_sms_sender;
 
 /// More than the server has workers, reader connections or hashing permits.
 const HUNG_CALL_COUNT: usize = 20;

@@ -2,10 +2,9 @@ use std::time::Duration;
 
 use serde_json::{Value, json};
 use tokio::process::Command;
-use zur_test_support::ProviderBehavior;
+use zur_test_support::{ProviderBehavior, REFUSED_PHONE};
 
 use super::production_server::{BINARY_PATH, ProductionServer, build_daily_terms};
-use super::smtp::REFUSED_PHONE;
 use crate::helpers::{ApiResponse, Member, TestApp, create_http_client, get_string};
 
 /// Signs in two members, starts their group and returns its organizer.

@@ -9,9 +9,8 @@ use tokio::process::{Child, Command};
 use tokio::task::JoinHandle;
 use url::Url;
 use zur::gateways::clock::SystemClock;
-use zur_test_support::find_code_in_text;
+use zur_test_support::{SmtpListener, find_code_in_text};
 
-use super::smtp::SmtpListener;
 use crate::helpers::{ApiClient, Member, TestApp, get_string};
 
 pub const BINARY_PATH: &str = env!("CARGO_BIN_EXE_zur");

@@ -8,8 +8,7 @@ use url::Url;
 use zur::domain::PushPlatform;
 use zur::gateways::gorush::{GorushPushSender, GorushSettings};
 use zur::gateways::push::{PushError, PushSender, PushToken};
-
-use super::smtp::bind_listener;
+use zur_test_support::bind_listener;
 
 pub fn create_push_sender(base_url: Url) -> GorushPushSender {
     let settings = GorushSettings {
