@@ -8,8 +8,8 @@ CREATE TABLE notifications (
     read_at INTEGER
 ) STRICT;
 
-CREATE INDEX notifications_by_user ON notifications (user_id);
-CREATE INDEX unread_notifications ON notifications (user_id) WHERE read_at IS NULL;
+-- Also covers the unread count. A second index by user would write a second page for each row.
+CREATE INDEX notifications_by_user ON notifications (user_id, sequence_number, read_at);
 
 -- The pushes still to deliver: one for each notification and phone.
 CREATE TABLE push_outbox (

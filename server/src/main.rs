@@ -8,6 +8,10 @@ use zur::config::{Config, DATA_DIRECTORY_VARIABLE};
 use zur::domain::Role;
 use zur::http::openapi::build_document;
 
+/// Also replaces the C allocator, through the `override` feature, since SQLite allocates the most.
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
 #[derive(Parser)]
 #[command(about, version)]
 enum Command {

@@ -112,8 +112,6 @@ fn create_writer_options(path: &Path) -> SqliteConnectOptions {
         .synchronous(SqliteSynchronous::Full)
         // 16 MiB, so that a batch's pages stay in memory until its commit.
         .pragma("cache_size", "-16384")
-        // In pages. A rarer checkpoint copies each frequently written page fewer times.
-        .pragma("wal_autocheckpoint", "8192")
         // Overwrites deleted content, so that an erased account leaves nothing in the file.
         .pragma("secure_delete", "ON")
 }

@@ -185,3 +185,16 @@ async fn truncate_wal_empties_the_file() {
     let wal_metadata = std::fs::metadata(test.directory.path().join("test.db-wal"));
     assert_eq!(wal_metadata.unwrap().len(), 0);
 }
+
+#[tokio::test]
+async fn truncate_wal_fails_while_a_reader_holds_a_snapshot() {
+    let test = TestDatabase::create().await;
+    let mut snapshot = test.database.readers.begin().await.unwrap();
+    let query = sqlx::query("SELECT id FROM items");
+    query.fetch_all(&mut *snapshot).await.unwrap();
+    test.write_item(1).await.unwrap();
+
+    let result = test.database.truncate_wal().await;
+
+    assert!(result.unwrap_err().to_string().contains("blocked"));
+}

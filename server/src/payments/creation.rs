@@ -79,7 +79,8 @@ async fn record_payment(
             if !queries::insert_payment(connection, &payment).await? {
                 return Err(IdempotencyError::IdempotencyKeyReused.into());
             }
-            queries::insert_allocations(connection, payment.id, &plan.allocated_dues).await?;
+            let allocation_rows = queries::build_allocation_rows(&plan.allocated_dues);
+            queries::insert_allocations(connection, payment.id, &allocation_rows).await?;
             Ok((payment.id, payment.amount))
         })
         .await

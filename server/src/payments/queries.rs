@@ -1,3 +1,5 @@
+use std::collections::BTreeSet;
+
 use chrono::NaiveDate;
 use serde::{Deserialize, Serialize};
 use sqlx::types::Json;
@@ -198,15 +200,21 @@ pub async fn list_allocated_dues(
     .await
 }
 
+/// The `due_id`, `amount` and `round_balance` of each of a payment's allocations.
+pub type AllocationRows = BTreeSet<(Uuid, Santim, Santim)>;
+
+pub fn build_allocation_rows(allocated_dues: &[AllocatedDue]) -> AllocationRows {
+    allocated_dues
+        .iter()
+        .map(|due| (due.due_id, due.amount, due.round_balance))
+        .collect()
+}
+
 pub async fn insert_allocations(
     connection: &mut SqliteConnection,
     payment_id: Uuid,
-    allocated_dues: &[AllocatedDue],
+    rows: &AllocationRows,
 ) -> sqlx::Result<()> {
-    let rows: Vec<(Uuid, Santim, Santim)> = allocated_dues
-        .iter()
-        .map(|due| (due.due_id, due.amount, due.round_balance))
-        .collect();
     sqlx::query!(
         "INSERT INTO allocations (payment_id, due_id, amount, round_balance)
          SELECT ?, unhex(value ->> 0, '-'), value ->> 1, value ->> 2 FROM json_each(?)",
@@ -234,6 +242,8 @@ pub struct ConfirmedPayment {
     pub captured_amount: Santim,
     /// The dues that the payment covered when it was created.
     pub due_ids: Json<Vec<Uuid>>,
+    /// Empty if the payment had failed or expired.
+    pub planned_allocations: Json<AllocationRows>,
 }
 
 /// Returns `None` if the payment was already confirmed.
@@ -249,7 +259,10 @@ pub async fn mark_confirmed(
            SET status = 'confirmed', captured_amount = ?, confirmed_at = ?, next_check_at = NULL
            WHERE id = ? AND status != 'confirmed'
            RETURNING id, user_id, captured_amount AS "captured_amount!: Santim",
-                     due_ids AS "due_ids: Json<Vec<Uuid>>""#,
+                     due_ids AS "due_ids: Json<Vec<Uuid>>",
+                     (SELECT json_group_array(json_array(hex(due_id), amount, round_balance))
+                      FROM allocations WHERE payment_id = payments.id)
+                         AS "planned_allocations!: Json<AllocationRows>""#,
         captured_amount,
         now,
         payment_id

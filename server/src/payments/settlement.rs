@@ -83,8 +83,11 @@ async fn credit_payment(
     } = split_captured_amount(payment, &dues, now);
 
     let allocated_dues = describe_allocations(&allocations, &dues);
-    queries::delete_allocations(connection, payment_id).await?;
-    queries::insert_allocations(connection, payment_id, &allocated_dues).await?;
+    let allocation_rows = queries::build_allocation_rows(&allocated_dues);
+    if allocation_rows != *payment.planned_allocations {
+        queries::delete_allocations(connection, payment_id).await?;
+        queries::insert_allocations(connection, payment_id, &allocation_rows).await?;
+    }
     apply_allocations(connection, &allocations).await?;
     if refund_amount > Santim::ZERO {
         queries::save_refund_amount(connection, payment_id, refund_amount).await?;

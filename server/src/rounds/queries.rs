@@ -40,7 +40,7 @@ pub async fn list_rounds(
     limit: u32,
     now: Timestamp,
 ) -> sqlx::Result<Vec<Round>> {
-    // CROSS JOIN fixes the join order, in which each due is one primary key lookup.
+    // CROSS JOIN fixes the join order, in which a member's dues of a round are one key range.
     sqlx::query_as!(
         Round,
         r#"SELECT rounds.id AS "id!", rounds.group_id AS "group_id!", number AS "number!",
@@ -54,9 +54,9 @@ pub async fn list_rounds(
                   sum(paid_amount) AS "collected_amount!: Santim",
                   sum(paid_amount = amount) AS "paid_share_count!: u32"
            FROM rounds
-           CROSS JOIN shares ON shares.group_id = rounds.group_id
-           CROSS JOIN dues ON dues.user_id = shares.user_id AND dues.due_date = rounds.due_date
-               AND dues.group_id = shares.group_id AND dues.share_index = shares.share_index
+           CROSS JOIN memberships ON memberships.group_id = rounds.group_id
+           CROSS JOIN dues ON dues.user_id = memberships.user_id
+               AND dues.due_date = rounds.due_date AND dues.group_id = rounds.group_id
            WHERE rounds.group_id = ?1 AND number > ?2
            GROUP BY number ORDER BY number LIMIT ?3"#,
         group_id,
