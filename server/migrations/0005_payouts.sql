@@ -47,7 +47,8 @@ CREATE INDEX payouts_awaiting_review ON payouts (created_at, id, kind, status, h
 CREATE INDEX payouts_by_account ON payouts (account_sequence_number)
     WHERE account_sequence_number IS NOT NULL;
 CREATE UNIQUE INDEX payouts_by_transfer_reference
-    ON payouts (upper(replace(transfer_reference, ' ', ''))) WHERE transfer_reference IS NOT NULL;
+    ON payouts (upper(replace(replace(transfer_reference, ' ', ''), '-', '')))
+    WHERE transfer_reference IS NOT NULL;
 
 CREATE TABLE deductions (
     payout_id BLOB NOT NULL REFERENCES payouts (id),

@@ -48,7 +48,10 @@ pub fn normalize_line(input: &str) -> String {
         .nfc()
         .filter(|character| !is_invisible_character(*character))
         .collect();
-    visible.split_whitespace().collect::<Vec<_>>().join(" ")
+    let words = visible
+        .split_whitespace()
+        .filter(|word| !word.chars().all(is_shaping_character));
+    words.collect::<Vec<_>>().join(" ")
 }
 
 /// Drops the spaces and hyphens that people put in a code or a number, the dashes that keyboards
@@ -72,6 +75,11 @@ fn is_invisible_character(character: char) -> bool {
             character,
             '\u{AD}' | '\u{200B}' | '\u{200E}' | '\u{200F}' | '\u{202A}'..='\u{202E}' | '\u{2060}'..='\u{2069}' | '\u{3164}' | '\u{FEFF}'
         )
+}
+
+/// Joiners and variation selectors change how emoji and some scripts look, and show nothing alone.
+fn is_shaping_character(character: char) -> bool {
+    matches!(character, '\u{200C}' | '\u{200D}' | '\u{FE00}'..='\u{FE0F}')
 }
 
 fn check_length(
@@ -106,6 +114,11 @@ mod tests {
             normalize_line(" \u{202A}Bole\t\n Traders\u{202C} "),
             "Bole Traders"
         );
+    }
+
+    #[test]
+    fn line_keeps_a_joiner_only_inside_a_word() {
+        assert_eq!(normalize_line("\u{200D} 👩\u{200D}🌾"), "👩\u{200D}🌾");
     }
 
     #[test]

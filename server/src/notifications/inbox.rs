@@ -15,6 +15,7 @@ use crate::state::AppState;
 #[serde(rename_all = "camelCase")]
 pub struct Notification {
     pub id: Uuid,
+    pub user_id: Uuid,
     pub r#type: NotificationType,
     pub body: NotificationBody,
     pub created_at: Timestamp,
@@ -26,6 +27,7 @@ impl From<queries::NotificationRow> for Notification {
     fn from(row: queries::NotificationRow) -> Self {
         Self {
             id: row.id,
+            user_id: row.user_id,
             r#type: row.body.get_type(),
             body: row.body.0,
             created_at: row.created_at,

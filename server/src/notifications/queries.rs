@@ -42,6 +42,7 @@ pub async fn insert_individual_notifications(
 pub struct NotificationRow {
     pub sequence_number: i64,
     pub id: Uuid,
+    pub user_id: Uuid,
     pub body: Json<NotificationBody>,
     pub created_at: Timestamp,
     pub read_at: Option<Timestamp>,
@@ -55,7 +56,8 @@ pub async fn list_notifications(
 ) -> sqlx::Result<Vec<NotificationRow>> {
     sqlx::query_as!(
         NotificationRow,
-        r#"SELECT sequence_number, id, body AS "body: Json<NotificationBody>", created_at, read_at
+        r#"SELECT sequence_number, id, user_id, body AS "body: Json<NotificationBody>", created_at,
+                  read_at
            FROM notifications WHERE user_id = ? AND sequence_number < ?
            ORDER BY sequence_number DESC LIMIT ?"#,
         user_id,

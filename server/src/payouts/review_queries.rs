@@ -36,7 +36,8 @@ pub async fn is_transfer_reference_used(
         r#"SELECT EXISTS (
                SELECT 1 FROM payouts
                WHERE transfer_reference IS NOT NULL
-                 AND upper(replace(transfer_reference, ' ', '')) = upper(replace(?, ' ', ''))
+                 AND upper(replace(replace(transfer_reference, ' ', ''), '-', ''))
+                   = upper(replace(replace(?, ' ', ''), '-', ''))
            ) AS "is_used!: bool""#,
         transfer_reference
     )

@@ -1,4 +1,4 @@
-use actix_web::web::{Json, Path, Query};
+use actix_web::web::{Bytes, Json, Path, Query};
 use actix_web::{get, post};
 use serde::Deserialize;
 use utoipa::ToSchema;
@@ -9,7 +9,7 @@ use super::queue::{self, PayoutReview, QueuedPayout};
 use super::queue_queries::{self, QueueFilter, QueueTotal};
 use super::review;
 use crate::errors::Result;
-use crate::http::{Page, PageQuery, Reviewer, State};
+use crate::http::{Page, PageQuery, Reviewer, State, parse_optional_body};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config
@@ -56,7 +56,7 @@ async fn get_payout_review(
     Ok(Json(payout))
 }
 
-#[derive(Deserialize, ToSchema)]
+#[derive(Default, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct PayoutClaimRequest {
     /// Must be true for a payout above the group's cash.
@@ -65,20 +65,26 @@ struct PayoutClaimRequest {
 }
 
 /// Claim a pending payout before transferring it. The response reveals the destination.
-#[utoipa::path(operation_id = "claimPayout", tag = "review", responses((status = OK, body = PayoutReview)))]
+#[utoipa::path(
+    operation_id = "claimPayout",
+    tag = "review",
+    request_body(content = Option<PayoutClaimRequest>, content_type = "application/json"),
+    responses((status = OK, body = PayoutReview))
+)]
 #[post("/review/payouts/{id}/send")]
 async fn claim_payout(
     state: State,
     reviewer: Reviewer,
     id: Path<Uuid>,
-    request: Option<Json<PayoutClaimRequest>>,
+    body: Bytes,
 ) -> Result<Json<PayoutReview>> {
-    let is_acknowledged = request.is_some_and(|request| request.acknowledge_shortfall);
-    let payout = review::claim_payout(&state, reviewer.id, *id, is_acknowledged).await?;
+    let request: PayoutClaimRequest = parse_optional_body(&body)?;
+    let payout =
+        review::claim_payout(&state, reviewer.id, *id, request.acknowledge_shortfall).await?;
     Ok(Json(payout))
 }
 
-#[derive(Deserialize, ToSchema)]
+#[derive(Default, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct PayoutConfirmationRequest {
     /// The bank's or wallet's reference. A payout of 0 needs none.
@@ -87,16 +93,22 @@ struct PayoutConfirmationRequest {
 }
 
 /// Confirm the transfer and issue the payout receipt.
-#[utoipa::path(operation_id = "confirmPayout", tag = "review", responses((status = OK, body = PayoutReview)))]
+#[utoipa::path(
+    operation_id = "confirmPayout",
+    tag = "review",
+    request_body(content = Option<PayoutConfirmationRequest>, content_type = "application/json"),
+    responses((status = OK, body = PayoutReview))
+)]
 #[post("/review/payouts/{id}/confirm")]
 async fn confirm_payout(
     state: State,
     reviewer: Reviewer,
     id: Path<Uuid>,
-    request: Option<Json<PayoutConfirmationRequest>>,
+    body: Bytes,
 ) -> Result<Json<PayoutReview>> {
-    let reference = request.and_then(|Json(request)| request.transfer_reference);
-    let payout = review::confirm_payout(&state, reviewer.id, *id, reference.as_deref()).await?;
+    let request: PayoutConfirmationRequest = parse_optional_body(&body)?;
+    let reference = request.transfer_reference.as_deref();
+    let payout = review::confirm_payout(&state, reviewer.id, *id, reference).await?;
     Ok(Json(payout))
 }
 

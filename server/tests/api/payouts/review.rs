@@ -92,7 +92,17 @@ async fn confirmation_requires_a_reference() {
 }
 
 #[tokio::test]
-async fn reference_is_unique_regardless_of_case_and_spaces() {
+async fn reference_of_the_wrong_type_is_an_invalid_request() {
+    let round = DrawnRound::create_funded().await;
+    let body = json!({ "transferReference": 2706 });
+
+    let response = post_action(&round.reviewer, &round.payout_id, "confirm", body).await;
+
+    response.expect_problem(422, "request_invalid");
+}
+
+#[tokio::test]
+async fn reference_is_unique_regardless_of_case_and_separators() {
     let round = DrawnRound::create_funded().await;
     round.claim_payout().await.expect_success();
     round.confirm_payout("FT2706A").await.expect_success();
@@ -100,7 +110,7 @@ async fn reference_is_unique_regardless_of_case_and_spaces() {
     let claim = post_action(&round.reviewer, &refund_id, "send", json!({}));
     claim.await.expect_success();
 
-    let body = json!({ "transferReference": "ft 2706a" });
+    let body = json!({ "transferReference": "ft 2706-a" });
     let response = post_action(&round.reviewer, &refund_id, "confirm", body).await;
 
     response.expect_problem(409, "transfer_reference_reused");
