@@ -30,6 +30,7 @@ import { Text } from './Text';
 
 const ENTRY_DURATION_MS = 240;
 const ENTRY_DISTANCE = 160;
+const LONG_TITLE_LENGTH = 36;
 
 /** What to draw above an open sheet, which no view outside its modal can cover. */
 export const SheetOverlayContext = createContext<ReactNode>(null);
@@ -87,6 +88,7 @@ function SheetContent({
   const [progress] = useState(() => new Animated.Value(0));
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   // The footer's border then shows that the content continues behind it.
   const isOverflowing = viewportHeight > 0 && contentHeight - viewportHeight > 1;
 
@@ -127,13 +129,13 @@ function SheetContent({
           { paddingBottom: insets.bottom + spacing.md, transform: [{ translateY }] },
         ]}
       >
-        <Row gap="sm" align="flex-start" style={styles.header}>
+        <Row gap="sm" align="flex-start" style={[styles.header, isScrolled && styles.headerBorder]}>
           <Stack gap="none" isFlexible style={styles.titles}>
             <Text
               role="heading"
               variant="title"
               maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-              style={styles.title}
+              style={title.length > LONG_TITLE_LENGTH ? styles.longTitle : styles.title}
             >
               {title}
             </Text>
@@ -149,6 +151,8 @@ function SheetContent({
           ref={scrollRef}
           onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
           onContentSizeChange={(_width, height) => setContentHeight(height)}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+          scrollEventThrottle={16}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           style={styles.scroll}
@@ -175,8 +179,10 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     borderTopRightRadius: radius.pill,
   },
   header: { padding: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  headerBorder: { zIndex: 1, boxShadow: `0 1px 0 ${colors.border}` },
   titles: { paddingTop: spacing.sm },
   title: { fontSize: 20, lineHeight: 28 },
+  longTitle: { fontSize: 16, lineHeight: 23 },
   scroll: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },

@@ -32,16 +32,17 @@ function Bar({ segments }: { segments: BarSegment[] }): ReactElement {
   );
 }
 
-/** Shows how a total divides. Decorative: the rows beside it carry the figures. */
-export function SplitBar({
-  segments,
-}: {
+interface SplitBarProps {
   segments: { value: number; tone: Tone }[];
-}): ReactElement {
-  const { tones } = useTheme();
-  return (
-    <Bar segments={segments.map(({ value, tone }) => ({ value, color: tones[tone].solid }))} />
-  );
+  /** The part of the total that is drawn as an empty track. */
+  remainder?: number;
+}
+
+/** Shows how a total divides. Decorative: the rows beside it carry the figures. */
+export function SplitBar({ segments, remainder = 0 }: SplitBarProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const solidSegments = segments.map(({ value, tone }) => ({ value, color: tones[tone].solid }));
+  return <Bar segments={[...solidSegments, { value: remainder, color: colors.disabled }]} />;
 }
 
 interface ProgressBarProps {

@@ -8,17 +8,13 @@ export const COLUMN_GAP = spacing.md;
 /** `equal` and `fitted` columns share a line, evenly or by content. `stacked` ones do not fit it. */
 export type ColumnLayout = 'equal' | 'fitted' | 'stacked';
 
-/** The last column takes only the width of its content, so it can be narrower than the others. */
 export function selectColumnLayout(contentWidths: number[], rowWidth: number): ColumnLayout {
-  const columnCount = contentWidths.length;
-  const sumWidths = (widths: number[]): number =>
-    widths.reduce((sum, width) => sum + width, (columnCount - 1) * COLUMN_GAP);
-  const equalWidths = contentWidths.map((width, index) =>
-    index < columnCount - 1 ? Math.max(width, rowWidth / columnCount - COLUMN_GAP) : width,
+  // Every column but the last ends in a gap.
+  const widths = contentWidths.map((width, index) =>
+    index < contentWidths.length - 1 ? width + COLUMN_GAP : width,
   );
-
-  if (sumWidths(equalWidths) <= rowWidth) return 'equal';
-  return sumWidths(contentWidths) <= rowWidth ? 'fitted' : 'stacked';
+  if (Math.max(...widths) <= rowWidth / widths.length) return 'equal';
+  return widths.reduce((sum, width) => sum + width) <= rowWidth ? 'fitted' : 'stacked';
 }
 
 interface ColumnMeasurement {
