@@ -60,6 +60,8 @@ test('own win with a deduction', async ({ page, server, openApp, capture }) => {
   await openApp({ member: winner, path: `/draws/${round.id}` });
   await waitForResult(page);
   await capture('own-win');
+  await page.getByText('Congratulations').evaluate((heading) => heading.scrollIntoView());
+  await capture('own-win-payout');
 });
 
 for (const shareCount of [30, 50, 100]) {
@@ -114,6 +116,22 @@ test('loading, error and offline', async ({ context, page, server, openApp, capt
   await context.setOffline(true);
   await expect(page.getByText(/You need a connection to watch/)).toBeVisible();
   await capture('offline');
+});
+
+test('due, without a result yet', async ({ context, page, server, openApp, capture }) => {
+  const { members, round } = await createDraw(server, 1, NAMES);
+  await page.route(`${server.baseUrl}/rounds/${round.id}`, async (route) => {
+    const response = await route.fetch();
+    const drawAt = (await server.getTime()).toISOString();
+    await route.fulfill({ response, json: { ...(await response.json()), drawAt } });
+  });
+  await openApp({ member: members[1], path: `/draws/${round.id}` });
+  await page.getByText('Drawing…').waitFor();
+  await capture('drawing');
+  await context.setOffline(true);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.getByText('Waiting for a connection').waitFor();
+  await capture('drawing-offline');
 });
 
 test.describe('with demo data', () => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RoundDetail, RoundShare } from '@/api/generated/types.gen';
@@ -10,19 +10,21 @@ import { ShareRow } from './ShareRow';
 interface DrawShareListProps {
   round: RoundDetail;
   isRevealed: boolean;
-  header: ReactElement;
+  /** Receives the height of the list's viewport. */
+  renderHeader: (viewportHeight: number) => ReactElement;
   onRefresh: () => Promise<unknown>;
 }
 
-/** The body of the draw screen: `header`, then the eligible shares and the earlier winners. */
+/** The body of the draw screen: a header, then the eligible shares and the earlier winners. */
 export function DrawShareList({
   round,
   isRevealed,
-  header,
+  renderHeader,
   onRefresh,
 }: DrawShareListProps): ReactElement {
   const { t } = useTranslation();
   const userId = useUserId();
+  const [viewportHeight, setViewportHeight] = useState(0);
   const { eligibleShares, shares } = round;
   const earlierWinners = shares.filter(
     ({ id }) => !eligibleShares.some((share) => share.id === id),
@@ -42,7 +44,8 @@ export function DrawShareList({
       sections={sections.filter(({ data }) => data.length > 0)}
       keyExtractor={(share) => share.id}
       onRefresh={onRefresh}
-      ListHeaderComponent={header}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      ListHeaderComponent={renderHeader(viewportHeight)}
       renderSectionHeader={({ section }) => (
         <Text role="heading" variant="heading" color="onBrand">
           {section.title}

@@ -11,16 +11,21 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing } from '@/theme';
 
 import { DrawRing } from './DrawRing';
+import { FoldSection } from './FoldSection';
 import { CountdownCenter, StatusCenter, WinnerCenter } from './RingCenter';
 import { SealCard } from './SealCard';
 import { MismatchWarning, VerificationCard } from './VerificationCard';
 import { WinnerCard } from './WinnerCard';
+
+/** The margin above the summary, and the gap before the next card. */
+const FOLD_MARGINS = 2 * spacing.md;
 
 interface DrawSummaryProps {
   round: VerifiedRoundDetail;
   winner: Share | undefined;
   isOwnWin: boolean;
   drawPhase: DrawPhaseState;
+  viewportHeight: number;
   onExplain: () => void;
 }
 
@@ -30,6 +35,7 @@ export function DrawSummary({
   winner,
   isOwnWin,
   drawPhase,
+  viewportHeight,
   onExplain,
 }: DrawSummaryProps): ReactElement {
   const { t } = useTranslation();
@@ -53,26 +59,36 @@ export function DrawSummary({
     );
   }
 
+  const isRevealed = phase === 'revealed';
+  const hasWinnerCard = isRevealed && isOwnWin;
+  const foldHeight = isRevealed ? Math.max(0, viewportHeight - FOLD_MARGINS) : 0;
+  const checkCard =
+    isRevealed && winner && seed !== null && !hasMismatch ? (
+      <VerificationCard
+        verification={verification}
+        seed={seed}
+        winnerIndex={winner.index}
+        onExplain={onExplain}
+      />
+    ) : (
+      <SealCard verification={verification} onExplain={onExplain} />
+    );
+
   return (
     <Stack style={styles.summary}>
-      {hasMismatch && <MismatchWarning verification={verification} onExplain={onExplain} />}
-      <DrawRing round={round} winner={winner} drawPhase={drawPhase}>
-        {renderCenter()}
-      </DrawRing>
-      {phase === 'waiting' && !isOnline && (
-        <Banner tone="gold" icon="cloud-offline-outline" message={t('draw.offline')} />
-      )}
-      {phase === 'revealed' && isOwnWin && <WinnerCard round={round} />}
-      {phase === 'revealed' && winner && seed !== null && !hasMismatch ? (
-        <VerificationCard
-          verification={verification}
-          seed={seed}
-          winnerIndex={winner.index}
-          onExplain={onExplain}
-        />
-      ) : (
-        <SealCard verification={verification} onExplain={onExplain} />
-      )}
+      <FoldSection foldHeight={foldHeight}>
+        <FoldSection foldHeight={foldHeight}>
+          {hasMismatch && <MismatchWarning verification={verification} onExplain={onExplain} />}
+          <DrawRing round={round} winner={winner} drawPhase={drawPhase}>
+            {renderCenter()}
+          </DrawRing>
+        </FoldSection>
+        {phase === 'waiting' && !isOnline && (
+          <Banner tone="gold" icon="cloud-offline-outline" message={t('draw.offline')} />
+        )}
+        {hasWinnerCard ? <WinnerCard round={round} /> : checkCard}
+      </FoldSection>
+      {hasWinnerCard && checkCard}
       <Card>
         <RoundCollection round={round} shareCount={round.shares.length} />
       </Card>

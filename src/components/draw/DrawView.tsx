@@ -96,15 +96,16 @@ export function DrawView({ round, query, onBack }: DrawViewProps): ReactElement 
         round={round}
         isRevealed={isRevealed}
         onRefresh={query.refetch}
-        header={
+        renderHeader={(viewportHeight) => (
           <DrawSummary
+            viewportHeight={viewportHeight}
             round={round}
             winner={winner}
             isOwnWin={isOwnWin}
             drawPhase={drawPhase}
             onExplain={() => setIsCheckSheetVisible(true)}
           />
-        }
+        )}
       />
 
       {isRevealed && isCelebrated && <Confetti />}

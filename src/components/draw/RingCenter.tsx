@@ -6,14 +6,21 @@ import type { RoundDetail, Share } from '@/api/generated/types.gen';
 import { Amount, Countdown, Icon, Stack, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerClock } from '@/hooks/useServerClock';
+import type { TextVariant } from '@/theme';
 import { formatDateTime, formatShortDate } from '@/utils/dates';
 import { formatMemberName } from '@/utils/text';
 
 /** The ring does not grow with the text size, and the same facts are repeated below it. */
 const FIXED_TEXT = { align: 'center', maxFontSizeMultiplier: 1.15 } as const;
+/** These are already as wide as the ring's center allows. */
+const FIXED_TITLE = { align: 'center', allowFontScaling: false } as const;
 const LONG_POT_SANTIM = 100_000_000;
-const LONG_NAME_LENGTH = 14;
+const LONG_LABEL_LENGTH = 13;
 const HOUR_MS = 3_600_000;
+
+function getLabelVariant(label: string): TextVariant {
+  return label.length > LONG_LABEL_LENGTH ? 'heading' : 'title';
+}
 
 export function CountdownCenter({ round }: { round: RoundDetail }): ReactElement {
   const { t } = useTranslation();
@@ -31,8 +38,7 @@ export function CountdownCenter({ round }: { round: RoundDetail }): ReactElement
         {t('draw.drawIn')}
       </Text>
       <Countdown
-        align="center"
-        allowFontScaling={false}
+        {...FIXED_TITLE}
         target={round.drawAt}
         variant="display"
         color="onBrand"
@@ -55,7 +61,7 @@ export function StatusCenter({
 }): ReactElement {
   return (
     <Stack gap="xs" aria-live="polite">
-      <Text {...FIXED_TEXT} variant="title" color="onBrand">
+      <Text {...FIXED_TITLE} variant={getLabelVariant(label)} color="onBrand">
         {label}
       </Text>
       <Amount {...FIXED_TEXT} santim={potAmount} color="highlight" weight="bold" />
@@ -82,8 +88,8 @@ export function WinnerCenter({
     <Stack gap="none" align="center" accessible>
       <Icon name={hasMismatch ? 'warning' : 'trophy'} size={34} color="highlight" />
       <Text
-        {...FIXED_TEXT}
-        variant={name.length > LONG_NAME_LENGTH ? 'label' : 'title'}
+        {...FIXED_TITLE}
+        variant={getLabelVariant(name)}
         weight="bold"
         color="onBrand"
         numberOfLines={2}
@@ -94,9 +100,9 @@ export function WinnerCenter({
         {t('draw.shareWins', { number: winner.index })}
       </Text>
       <Amount
-        {...FIXED_TEXT}
+        {...FIXED_TITLE}
         santim={potAmount}
-        variant={potAmount >= LONG_POT_SANTIM ? 'label' : 'title'}
+        variant={potAmount >= LONG_POT_SANTIM ? 'heading' : 'title'}
         weight="bold"
         color="highlight"
       />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card, CopyButton, Row, Stack, Text } from '@/components/ui';
+import { Card, CopyButton, Row, Text } from '@/components/ui';
 import { spacing } from '@/theme';
 
 interface ValueBoxProps {
@@ -16,19 +16,24 @@ export function ValueBox({ label, value, displayValue = value }: ValueBoxProps):
   const { t } = useTranslation();
   return (
     <Card variant="subtle" style={styles.box}>
-      <Row gap="none">
-        <Stack gap="none" isFlexible>
-          <Text variant="caption" color="neutral">
-            {label}
-          </Text>
-          <Text variant="caption" weight="semibold">
-            {displayValue}
-          </Text>
-        </Stack>
-        <CopyButton value={value} label={t('draw.values.copy', { label })} />
+      <Row gap="none" align="flex-start">
+        <Text variant="caption" color="neutral" style={styles.label}>
+          {label}
+        </Text>
+        <View style={styles.button}>
+          <CopyButton value={value} label={t('draw.values.copy', { label })} />
+        </View>
       </Row>
+      <Text variant="caption" weight="semibold">
+        {displayValue}
+      </Text>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ box: { paddingVertical: spacing.sm, paddingRight: 0 } });
+const styles = StyleSheet.create({
+  box: { gap: spacing.xs, paddingVertical: spacing.sm },
+  label: { flex: 1 },
+  // The 44-point target overlaps the box's padding, which leaves the value the whole width.
+  button: { margin: -spacing.md, marginTop: -10, marginLeft: 0 },
+});

@@ -54,7 +54,7 @@ export function WinnerCard({ round }: { round: RoundDetail }): ReactElement {
           />
         </>
       ) : (
-        <Stack aria-busy aria-label={t('common.loading')}>
+        <Stack accessible aria-busy aria-label={t('common.loading')}>
           <Skeleton />
           <Skeleton height={44} />
         </Stack>

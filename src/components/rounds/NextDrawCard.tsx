@@ -33,7 +33,7 @@ export function NextDrawCard({ group }: { group: Group }): ReactElement | null {
           elapsedLabel={t('draw.drawing')}
           variant="title"
           color="gold"
-          maxFontSizeMultiplier={1.2}
+          allowFontScaling={false}
         />
         <Icon name="chevron-forward" size={18} color="gold" />
       </Row>
