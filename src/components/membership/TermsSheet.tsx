@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, type ScrollView } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type ScrollView } from 'react-native';
 
 import type { Group } from '@/api/generated/types.gen';
 import {
@@ -17,6 +17,7 @@ import {
   type IconName,
 } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { spacing } from '@/theme';
 import { formatDate } from '@/utils/dates';
 import { formatDrawDate } from '@/utils/groups';
 import { formatMoney } from '@/utils/money';
@@ -60,21 +61,22 @@ export function TermsSheet({
   // Acceptance belongs to one version, so terms that change while the sheet is open clear it.
   const [acceptedVersion, setAcceptedVersion] = useState<number | null>(null);
   const isAccepted = acceptedVersion === group.termsVersion;
-  const [refusalCount, setRefusalCount] = useState(0);
-  const isAcceptanceMissing = refusalCount > 0 && !isAccepted;
+  const [wasRefused, setWasRefused] = useState(false);
+  const isAcceptanceMissing = wasRefused && !isAccepted;
   const scrollRef = useRef<ScrollView>(null);
   const pot = formatMoney(t, group.potAmount);
 
-  // The checkbox follows the rules, so that nobody accepts them unseen on a small screen.
-  useEffect(() => {
-    if (refusalCount === 0) return;
+  // The checkbox is always in view and the rules may not be, so using it brings them into view.
+  function changeAcceptance(isChecked: boolean): void {
+    setAcceptedVersion(isChecked ? group.termsVersion : null);
     scrollRef.current?.scrollToEnd();
-    AccessibilityInfo.announceForAccessibility(t('groupDetail.commitment.acceptFirst'));
-  }, [refusalCount, t]);
+  }
 
   function confirmIfAccepted(): void {
-    if (isAccepted) onConfirm();
-    else setRefusalCount(refusalCount + 1);
+    if (isAccepted) return onConfirm();
+    setWasRefused(true);
+    scrollRef.current?.scrollToEnd();
+    AccessibilityInfo.announceForAccessibility(t('groupDetail.commitment.acceptFirst'));
   }
 
   return (
@@ -87,6 +89,15 @@ export function TermsSheet({
       footer={
         <>
           {isOnline ? <ErrorBanner error={mutation.error} /> : <OfflineNotice isInline />}
+          <View style={styles.acceptance}>
+            <CheckboxRow
+              title={t('groupDetail.commitment.accept')}
+              titleColor={isAcceptanceMissing ? 'danger' : 'default'}
+              subtitle={isAcceptanceMissing ? t('groupDetail.commitment.acceptFirst') : undefined}
+              isChecked={isAccepted}
+              onChange={changeAcceptance}
+            />
+          </View>
           <Button
             label={confirmLabel}
             isLoading={mutation.isPending}
@@ -97,7 +108,7 @@ export function TermsSheet({
       }
     >
       {sharePicker}
-      <Card>
+      <Card style={styles.card}>
         <KeyValueRow
           label={t(`groupDetail.commitment.perRound.${group.cycle}`)}
           value={formatMoney(t, group.shareAmount * shareCount)}
@@ -118,7 +129,7 @@ export function TermsSheet({
         <KeyValueRow label={t('groups.terms.lastRound')} value={formatDate(t, group.endDate)} />
       </Card>
       {children}
-      <Card variant="gold">
+      <Card variant="gold" style={styles.card}>
         {RULES.map(({ key, icon }) => (
           <Row key={key} gap="sm" align="flex-start">
             <Icon name={icon} size={18} color="gold" />
@@ -128,15 +139,13 @@ export function TermsSheet({
           </Row>
         ))}
       </Card>
-      <CheckboxRow
-        title={t('groupDetail.commitment.accept')}
-        titleColor={isAcceptanceMissing ? 'danger' : 'default'}
-        subtitle={isAcceptanceMissing ? t('groupDetail.commitment.acceptFirst') : undefined}
-        isChecked={isAccepted}
-        onChange={(isChecked) => setAcceptedVersion(isChecked ? group.termsVersion : null)}
-      />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ rule: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  rule: { flex: 1 },
+  // The row's own padding replaces the footer's gaps.
+  acceptance: { marginVertical: -spacing.sm },
+});
