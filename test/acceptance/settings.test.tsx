@@ -1,14 +1,15 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-import { getProfile, listSessions } from '@/api/generated/sdk.gen';
+import { getProfile, listPayouts, listSessions } from '@/api/generated/sdk.gen';
 import type { User } from '@/api/generated/types.gen';
 import { am } from '@/i18n/am';
 import { formatPhone } from '@/utils/phone';
 
 import type { FakeDevice } from '../fakes/FakeDevice';
 import { createStartedGroup } from '../support/groups';
-import { createMember, type Member } from '../support/members';
+import { createMember, createReviewer, type Member } from '../support/members';
+import { claimPayoutAs, confirmPayoutAs, createWonPayout } from '../support/payouts';
 import { renderApp, restartApp, setUpDevServer } from '../support/renderApp';
 import { findTabBar, openTab, pressButton, signIn } from '../support/screens';
 
@@ -213,6 +214,33 @@ describe('data', () => {
       /Merkato Traders/,
     );
     expect(screen.getByRole('button', { name: 'Request deletion' })).toBeDisabled();
+  });
+
+  describe('with an unconfirmed payout from a completed group', () => {
+    beforeEach(async () => {
+      await createWonPayout(server, member, { roundNumber: 2, paidAmount: 200_000 });
+      const { data: payouts } = await listPayouts({ client: member.client });
+      const firstPayout = payouts.items.find(({ roundNumber }) => roundNumber === 1)!;
+      const reviewer = await createReviewer(server);
+      await claimPayoutAs(reviewer, firstPayout);
+      await confirmPayoutAs(reviewer, firstPayout);
+      await openSettings();
+      await pressButton('Delete my account');
+    });
+
+    it('lists the payout as the only blocker of deletion', async () => {
+      const blocker = await screen.findByRole('button', { name: /1,000 birr is still on its way/ });
+
+      expect(blocker).toHaveTextContent(/Merkato Traders/);
+      expect(screen.queryByText(/Still running/)).not.toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Request deletion' })).toBeDisabled();
+    });
+
+    it('opens the payout from its blocker', async () => {
+      await pressButton(/still on its way/);
+
+      expect(await screen.findByText(/Merkato Traders · Round 2/)).toBeOnTheScreen();
+    });
   });
 
   describe('after a deletion request', () => {

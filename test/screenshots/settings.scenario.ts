@@ -1,5 +1,7 @@
 import { createOpenGroup, createStartedGroup } from '../support/groups';
 import { createMember, createSession } from '../support/members';
+import { clickButton, holdRequests } from '../support/pageActions';
+import { createWonPayout } from '../support/payouts';
 import { expect, test } from '../support/screenshots';
 
 const LONG_NAME = 'Woizero Selamawit Tesfamariam Gebreegziabher Haileselassie';
@@ -24,6 +26,7 @@ test('settings and sheets', async ({ page, server, openApp, capture }) => {
 
   await page.getByRole('button', { name: 'How an equb works' }).click();
   await capture('guide');
+  await capture('guide-end', { isScrolledToEnd: true });
 });
 
 test('offline with a long name', async ({ context, page, server, openApp, capture }) => {
@@ -36,6 +39,9 @@ test('offline with a long name', async ({ context, page, server, openApp, captur
 
   await page.getByText('Security').evaluate((heading) => heading.scrollIntoView());
   await capture('settings-not-enrolled');
+
+  await clickButton(page, 'Sign out');
+  await capture('sheet-sign-out-offline');
 });
 
 test('export', async ({ context, page, server, openApp, capture }) => {
@@ -53,14 +59,10 @@ test('sessions', async ({ page, server, openApp, capture }) => {
   await createSession(server, member.phone, 'TECNO Spark 20 Pro Plus');
   await openApp({ member });
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.route('**/sessions?*', (route) =>
-    route.fulfill({
-      status: 500,
-      json: { code: 'internal_error' },
-      headers: { 'Access-Control-Allow-Origin': '*' },
-    }),
-  );
+  const failRequests = await holdRequests(page, '**/sessions?*');
   await page.getByRole('button', { name: 'Active sessions' }).click();
+  await capture('sessions-loading');
+  failRequests();
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('sessions-error');
 
@@ -77,12 +79,18 @@ test('deletion', async ({ page, server, openApp, capture }) => {
   await openApp({ member: await createMember(server) });
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Delete my account' }).click();
+  await page.getByText('What is erased').waitFor();
+  await capture('deletion');
   await page.getByRole('button', { name: 'Request deletion' }).click();
   await capture('deletion-confirm');
 
   await page.getByRole('button', { name: 'Yes, delete my account' }).click();
   await expect(page.getByRole('button', { name: 'Keep my account' })).toBeVisible();
   await capture('deletion-scheduled');
+
+  await clickButton(page, 'Back');
+  await page.getByRole('heading', { name: 'Settings' }).scrollIntoViewIfNeeded();
+  await capture('settings-deletion-pending');
 });
 
 test('blocked deletion', async ({ page, server, openApp, capture }) => {
@@ -94,6 +102,16 @@ test('blocked deletion', async ({ page, server, openApp, capture }) => {
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await expect(page.getByText('Still running')).toBeVisible();
   await capture('deletion-blocked');
+});
+
+test('deletion blocked by payouts', async ({ page, server, openApp, capture }) => {
+  const member = await createMember(server);
+  await createWonPayout(server, member, { roundNumber: 2, paidAmount: 200_000 });
+  await openApp({ member });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await page.getByText('still on its way to you').first().waitFor();
+  await capture('deletion-blocked-payout');
 });
 
 test('lock', async ({ page, server, openApp, capture }) => {
@@ -114,4 +132,8 @@ test('lock', async ({ page, server, openApp, capture }) => {
   );
   await expect(page.getByText('no longer has a fingerprint')).toBeVisible();
   await capture('lock-not-enrolled');
+
+  await clickButton(page, 'Text me a code');
+  await page.getByLabel('6-digit code').waitFor();
+  await capture('lock-code');
 });

@@ -12,6 +12,9 @@ test('first sign-in', async ({ page, server, openApp, capture }) => {
   await capture('code');
 
   await page.getByLabel('6-digit code').fill(await server.getLastCode(phone));
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await capture('profile-invalid');
+
   await page.getByLabel('Your name').fill('Selam Tesfaye');
   await capture('profile');
 });
@@ -36,4 +39,13 @@ test('refusals', async ({ page, server, openApp, capture }) => {
   await page.getByLabel('6-digit code').fill(incorrectCode);
   await expect(page.getByText('Too many wrong codes')).toBeVisible();
   await capture('code-locked');
+});
+
+test('offline', async ({ page, context, openApp, capture }) => {
+  await openApp();
+  await page.getByLabel('Phone number').fill(createPhone());
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Send my code' }).click();
+  await page.getByRole('alert').waitFor();
+  await capture('welcome-offline');
 });

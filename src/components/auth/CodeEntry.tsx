@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Banner,
@@ -79,6 +80,7 @@ function ResendButton({ entry }: { entry: CodeEntryState }): ReactElement {
       isDisabled={remainingSeconds > 0}
       isLoading={entry.isResending}
       onPress={entry.resend}
+      style={styles.resend}
     />
   );
 }
@@ -105,3 +107,5 @@ function LockoutCard({ unlockAt }: { unlockAt: string }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ resend: { paddingHorizontal: 0 } });

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { DeletionBlocker } from '@/api/generated/types.gen';
 import { ListCard, ListRow, Tile } from '@/components/ui';
 import { formatMoney } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
 
 export function DeletionBlockers({ blockers }: { blockers: DeletionBlocker[] }): ReactElement {
   return (
@@ -28,8 +27,10 @@ function BlockerRow({ blocker }: { blocker: DeletionBlocker }): ReactElement {
     return (
       <ListRow
         leading={<Tile icon="cash-outline" tone="gold" />}
-        title={joinDetails(formatMoney(t, blocker.amount), blocker.groupName)}
-        subtitle={t('settings.deletion.blockers.transfer')}
+        title={blocker.groupName ?? t('payouts.kinds.refund')}
+        subtitle={t('settings.deletion.blockers.transfer', {
+          amount: formatMoney(t, blocker.amount),
+        })}
         hasChevron
         onPress={() => navigation.navigate('Payout', { payoutId: blocker.payoutId })}
       />

@@ -40,7 +40,12 @@ export const settings: Translation<typeof english> = {
   },
   export: {
     title: 'መረጃዎን ያውርዱ',
-    message: 'መገለጫዎን፣ እቁቦችዎን፣ መዋጮዎችዎን፣ ክፍያዎችዎን እና የወሰዱትን እቁብ የያዘ አንድ ፋይል ያገኛሉ።',
+    message: 'እነዚህን ሁሉ የያዘ አንድ ፋይል ያገኛሉ።',
+    contents: {
+      profile: { title: 'መገለጫ', message: 'ስምዎ፣ ስልክ ቁጥርዎ እና ቅንብሮችዎ።' },
+      groups: { title: 'እቁቦች', message: 'እቁቦችዎ፣ ድርሻዎችዎ እና መዋጮዎችዎ።' },
+      money: { title: 'ገንዘብ', message: 'ክፍያዎችዎ እና የወሰዱት እቁብ።' },
+    },
     warning: 'ስልክ ቁጥርዎንና የገንዘብ መዝገብዎን ይዟል። ለሚያምኑት ሰው ብቻ ያጋሩ።',
     share: 'ፋይሉን ያጋሩ',
     save: 'በዚህ ስልክ ያስቀምጡ',
@@ -62,7 +67,7 @@ export const settings: Translation<typeof english> = {
       finish: 'በሂደት ላይ ነው። የመጨረሻውን ዙር ይጠብቁ።',
       leave: 'ገና አልተጀመረም። መውጣት ይችላሉ።',
       cancel: 'ገና አልተጀመረም። መሰረዝ ይችላሉ።',
-      transfer: 'ገና ወደ እርስዎ በመላክ ላይ ነው።',
+      transfer: '{{amount}} ገና ወደ እርስዎ በመላክ ላይ ነው።',
     },
     request: 'ስረዛ ይጠይቁ',
     confirmTitle: 'መለያዎ ይሰረዝ?',

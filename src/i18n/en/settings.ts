@@ -20,7 +20,7 @@ export const settings = {
   },
   lock: {
     title: 'Fingerprint or face unlock',
-    subtitle: 'On opening Zur, and after 5 minutes away',
+    subtitle: 'At launch and after 5 minutes away',
     notEnrolled: "Set up a fingerprint or face in your phone's settings first",
     failed: "We couldn't recognize you, so nothing changed.",
   },
@@ -38,7 +38,12 @@ export const settings = {
   },
   export: {
     title: 'Export my data',
-    message: 'You get one file with your profile, groups, dues, payments and payouts.',
+    message: 'You get one file with all of this.',
+    contents: {
+      profile: { title: 'Profile', message: 'Your name, number and settings.' },
+      groups: { title: 'Groups', message: 'Your groups, shares and dues.' },
+      money: { title: 'Money', message: 'Your payments and payouts.' },
+    },
     warning: 'It holds your number and money records. Share it only with people you trust.',
     share: 'Share the file',
     save: 'Save to this phone',
@@ -60,7 +65,7 @@ export const settings = {
       finish: 'Still running. Wait for its last round.',
       leave: 'Not started yet. You can leave it.',
       cancel: 'Not started yet. You can cancel it.',
-      transfer: 'Still on its way to you.',
+      transfer: '{{amount}} is still on its way to you.',
     },
     request: 'Request deletion',
     confirmTitle: 'Delete your account?',

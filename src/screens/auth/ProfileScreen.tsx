@@ -6,6 +6,7 @@ import { NameField } from '@/components/auth/NameField';
 import { Button, Field, Header, Row, Screen, ScrollBody, Stack, Text, Tile } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useNameForm } from '@/hooks/auth/useNameForm';
+import { MAX_CHROME_FONT_SCALE } from '@/theme';
 import { getInitials } from '@/utils/text';
 
 export function ProfileScreen(): ReactElement {
@@ -26,10 +27,17 @@ export function ProfileScreen(): ReactElement {
           icon={initials ? undefined : 'person'}
         />
         <Stack gap="none" isFlexible>
-          <Text role="heading" variant="title" color="onBrand">
+          <Text
+            role="heading"
+            variant="title"
+            color="onBrand"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             {t('auth.profile.title')}
           </Text>
-          <Text color="onBrandMuted">{t('auth.profile.subtitle')}</Text>
+          <Text color="onBrandMuted" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+            {t('auth.profile.subtitle')}
+          </Text>
         </Stack>
       </Row>
     </Header>

@@ -1,20 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExplanationRow } from '@/components/settings/ExplanationRow';
 import {
   Banner,
   Button,
-  EmptyState,
+  Card,
   ErrorBanner,
   Header,
   OfflineNotice,
   Screen,
   ScrollBody,
+  Text,
   useToast,
 } from '@/components/ui';
 import { useExportData } from '@/hooks/settings/useExportData';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { RootScreenProps } from '@/types/navigation';
+
+const CONTENTS = [
+  { key: 'profile', icon: 'person-outline', tone: 'info' },
+  { key: 'groups', icon: 'people-outline', tone: 'gold' },
+  { key: 'money', icon: 'wallet-outline', tone: 'primary' },
+] as const;
 
 export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +67,18 @@ export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactEl
     >
       <OfflineNotice />
       <ScrollBody>
-        <EmptyState icon="document-text-outline" title={t('settings.export.message')} />
+        <Text color="muted">{t('settings.export.message')}</Text>
+        <Card>
+          {CONTENTS.map(({ key, icon, tone }) => (
+            <ExplanationRow
+              key={key}
+              icon={icon}
+              tone={tone}
+              title={t(`settings.export.contents.${key}.title`)}
+              message={t(`settings.export.contents.${key}.message`)}
+            />
+          ))}
+        </Card>
         <Banner icon="lock-closed" message={t('settings.export.warning')} />
       </ScrollBody>
     </Screen>
