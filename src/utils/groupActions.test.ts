@@ -10,6 +10,11 @@ it.each<[string, object, GroupAction[]]>([
   ['an outsider of a full group', { canJoin: false }, []],
   ['a pending member', { myMembership: { status: 'pending' } }, ['changeShares', 'withdraw']],
   ['a member before the start', member, ['changeShares', 'leave']],
+  [
+    'a member who holds the limit of one share',
+    { myMembership: { status: 'active', shares: 1 }, maxSharesPerMember: 1 },
+    ['leave'],
+  ],
   ['a member after new terms', { ...member, mustAcceptTerms: true }, ['acceptTerms', 'leave']],
   ['a member after the start', { ...member, status: 'active', myDues: {} }, ['pay', 'viewLedger']],
   [

@@ -28,8 +28,7 @@ function listOrganizerActions(group: Group): GroupAction[] {
     : ['invite', 'manageMembers', ...otherActions];
 }
 
-/** Lists what the signed-in user can do in `group`, most relevant first. */
-export function listGroupActions(group: Group): GroupAction[] {
+function listRoleActions(group: Group): GroupAction[] {
   if (!group.myMembership) return group.canJoin ? ['join'] : [];
   if (group.status === 'cancelled') return [];
   if (hasGroupStarted(group)) return group.myDues ? ['pay', 'viewLedger'] : ['viewLedger'];
@@ -37,4 +36,12 @@ export function listGroupActions(group: Group): GroupAction[] {
 
   const exitAction = isActiveMember(group) ? 'leave' : 'withdraw';
   return group.mustAcceptTerms ? ['acceptTerms', exitAction] : ['changeShares', exitAction];
+}
+
+/** Lists what the signed-in user can do in `group`, most relevant first. */
+export function listGroupActions(group: Group): GroupAction[] {
+  const hasFixedShareCount = group.maxSharesPerMember === 1 && group.myMembership?.shares === 1;
+  return listRoleActions(group).filter(
+    (action) => action !== 'changeShares' || !hasFixedShareCount,
+  );
 }

@@ -1,11 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { approveGroup, getGroup } from '@/api/generated/sdk.gen';
+import { approveGroup, getGroup, rejectGroup } from '@/api/generated/sdk.gen';
 import type { Group } from '@/api/generated/types.gen';
 
 import { createOpenGroup } from '../support/groups';
 import { createMember, createReviewer, type Member } from '../support/members';
-import { typeText } from '../support/organizerScreens';
+import { openGroupAs, typeText } from '../support/organizerScreens';
 import { renderApp, setUpDevServer } from '../support/renderApp';
 import { openTab, pressButton } from '../support/screens';
 
@@ -52,6 +52,17 @@ describe('group review', () => {
     await screen.findByText('Returned to the organizer');
     const { data: group } = await getGroup({ client: organizer.client, path: { id } });
     expect(group).toMatchObject({ status: 'draft', rejectReason: 'Say who it is for.' });
+  });
+
+  it("opens the editor from the reviewer's reason", async () => {
+    const group = await createOpenGroup(server, { organizer, visibility: 'public' });
+    const body = { reason: 'Say who it is for.' };
+    await rejectGroup({ client: reviewer.client, path: { id: group.id }, body });
+    await openGroupAs(server, organizer, group);
+
+    await pressButton('Make the changes');
+
+    expect(await screen.findByDisplayValue(group.name)).toBeOnTheScreen();
   });
 
   it('asks for a reason before rejecting', async () => {

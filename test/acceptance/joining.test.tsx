@@ -180,6 +180,15 @@ describe('before the start', () => {
     expect(await screen.findByText(/You asked for 2 shares. You keep 1/)).toBeOnTheScreen();
   });
 
+  it('offers no share change when the limit per member is one', async () => {
+    await openGroup(await createOpenGroup(server, { organizer, members: [member] }));
+
+    await pressButton('More actions');
+
+    expect(screen.getAllByRole('button', { name: /Leave the group/ })).toHaveLength(1);
+    expect(screen.queryByText('Change my shares')).not.toBeOnTheScreen();
+  });
+
   it('accepts changed terms', async () => {
     const group = await createOpenGroup(server, { organizer, members: [member] });
     await doubleShareAmount(group);

@@ -3,6 +3,7 @@ import { cancelGroup, rejectGroup, updateGroup, updateProfile } from '@/api/gene
 import { createOpenGroup, createStartedGroup } from '../support/groups';
 import { createMember, createReviewer } from '../support/members';
 import { createVerifiedGroup, joinAs } from '../support/memberships';
+import { clickButton, holdRequests } from '../support/pageActions';
 import { expect, test } from '../support/screenshots';
 
 test('outsider', async ({ page, context, server, openApp, capture }) => {
@@ -64,6 +65,35 @@ test('pending request in the largest group', async ({ page, server, openApp, cap
   await capture('pending');
   await page.getByRole('button', { name: 'Change my shares' }).click();
   await capture('change-shares');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'More actions');
+  await capture('pending-menu');
+  await clickButton(page, 'Withdraw my request');
+  await capture('withdraw');
+});
+
+test('outsider of a full group', async ({ page, server, openApp, capture }) => {
+  const group = await createVerifiedGroup(server, {
+    organizer: await createMember(server, 'Marta Haile'),
+    reviewer: await createReviewer(server),
+    name: 'የአዲስ ከተማ ክፍለ ከተማ የቡናና የቅመማ ቅመም ጅምላ ነጋዴዎች የመረዳጃና የቁጠባ ትልቁ እቁብ',
+    totalShares: 2,
+  });
+  await joinAs(await createMember(server), group);
+  await openApp({ member: await createMember(server), path: `/groups/${group.id}` });
+  await expect(page.getByText(/^Every seat is taken/)).toBeVisible();
+  await capture('full');
+});
+
+test('organizer of a draft', async ({ page, server, openApp, capture }) => {
+  const organizer = await createMember(server);
+  const { id } = await createOpenGroup(server, { organizer, isDraft: true });
+  await server.advanceClock({ days: 3 });
+  await openApp({ member: organizer, path: `/groups/${id}` });
+  await expect(page.getByText(/^This is a draft/)).toBeVisible();
+  await capture('draft');
+  await clickButton(page, 'Open the group');
+  await capture('draft-open');
 });
 
 test('organizer of a rejected group', async ({ page, server, openApp, capture }) => {
@@ -91,6 +121,8 @@ test('organizer of an active group', async ({ page, context, server, openApp, ca
   await openApp({ member: organizer, path: `/groups/${id}` });
   await expect(page.getByText('My contribution')).toBeVisible();
   await capture('active');
+  await page.getByText('My contribution').evaluate((heading) => heading.scrollIntoView());
+  await capture('active-contribution');
   await capture('active-end', { isScrolledToEnd: true });
   await page.getByRole('tab', { name: 'Timeline' }).click();
   await capture('timeline');
@@ -112,6 +144,8 @@ test('in review, then cancelled', async ({ page, server, openApp, capture }) => 
   await openApp({ member: organizer, path: `/groups/${id}` });
   await expect(page.getByText('This group was cancelled')).toBeVisible();
   await capture('cancelled');
+  await page.getByRole('tab', { name: 'Timeline' }).click();
+  await capture('cancelled-timeline');
 });
 
 test('completed', async ({ page, server, openApp, capture }) => {
@@ -125,15 +159,18 @@ test('completed', async ({ page, server, openApp, capture }) => {
   await capture('completed-timeline');
 });
 
-test('unavailable and loading', async ({ page, server, openApp, capture }) => {
+test('unavailable, loading and error', async ({ page, server, openApp, capture }) => {
   const member = await createMember(server);
   const { id } = await createOpenGroup(server, { organizer: await createMember(server) });
   await openApp({ member, path: `/groups/${id}` });
   await expect(page.getByText("This group isn't available")).toBeVisible();
   await capture('unavailable');
 
-  await page.route(`${server.baseUrl}/groups/${id}`, () => {});
+  const failRequests = await holdRequests(page, `${server.baseUrl}/groups/${id}`);
   await page.reload();
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
   await capture('loading');
+  failRequests();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('error');
 });

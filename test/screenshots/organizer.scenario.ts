@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { rejectGroup, updateGroup, updateProfile } from '@/api/generated/sdk.gen';
+import { rejectGroup, startGroup, updateGroup, updateProfile } from '@/api/generated/sdk.gen';
 
 import { createOpenGroup } from '../support/groups';
 import { createMember, createReviewer } from '../support/members';
 import { joinAs } from '../support/memberships';
-import { clickButton } from '../support/pageActions';
+import { clickButton, holdRequests } from '../support/pageActions';
 import { expect, test } from '../support/screenshots';
 
 const LONG_NAME = 'Addis Ababa Merkato Wholesale Spice and Coffee Traders Union';
@@ -15,22 +15,13 @@ async function chooseGroupAction(page: Page, name: string): Promise<void> {
   await clickButton(page, name);
 }
 
-/** Leaves the requests to `url` unanswered until the returned function fails them. */
-async function holdRequests(page: Page, url: string): Promise<() => void> {
-  let failRequests = (): void => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route(url, async (route) => {
-    await failure;
-    await route.fulfill({ status: 500, json: { code: 'internal_error' } });
-  });
-  return failRequests;
-}
-
 test('wizard', async ({ page, context, server, openApp, capture }) => {
   await openApp({ member: await createMember(server) });
   await page.getByRole('tab', { name: 'Groups', exact: true }).click();
   await clickButton(page, 'Create a group');
   await capture('wizard-about');
+  await clickButton(page, 'Next');
+  await capture('wizard-about-invalid');
 
   await page.getByLabel('Group name').fill('Bole Neighbours');
   await page.getByLabel('Description').fill('Families on our street, saving for the school year.');
@@ -161,6 +152,33 @@ test('start and cancel', async ({ page, server, openApp, capture }) => {
   await server.advanceClock({ days: 3 });
   await expect(page.getByText(/The planned date, .* has passed/)).toBeVisible({ timeout: 20_000 });
   await capture('start-date-passed');
+});
+
+test('edit with members', async ({ page, server, openApp, capture }) => {
+  const organizer = await createMember(server);
+  const members = [await createMember(server, 'Abel Kebede')];
+  const { id } = await createOpenGroup(server, { organizer, members });
+  await openApp({ member: organizer, path: `/groups/${id}` });
+  await chooseGroupAction(page, 'Edit the group');
+  await page.getByRole('tab', { name: /Summary/ }).click();
+  await capture('edit-notice');
+});
+
+test('started from another phone', async ({ page, server, openApp, capture }) => {
+  const organizer = await createMember(server);
+  const members = [await createMember(server, 'Abel Kebede')];
+  const { id } = await createOpenGroup(server, { organizer, members, totalShares: 2 });
+  await openApp({ member: organizer, path: `/groups/${id}` });
+  await clickButton(page, 'Check members and start');
+  await clickButton(page, 'Invite members');
+  await capture('invite-full');
+
+  await startGroup({ client: organizer.client, path: { id } });
+  await expect(page.getByText('This group has no join code')).toBeVisible();
+  await capture('invite-unavailable');
+  await clickButton(page, 'Back');
+  await expect(page.getByText('Members can no longer change')).toBeVisible();
+  await capture('members-closed');
 });
 
 test('review', async ({ page, server, openApp, capture }) => {

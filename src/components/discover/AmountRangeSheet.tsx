@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { Button, Sheet, TextField } from '@/components/ui';
-import { formatAmount, parseAmount } from '@/utils/money';
+import { formatAmount, parseAmount, type AmountErrorCode } from '@/utils/money';
 
 export interface AmountRange {
   minAmount?: number;
@@ -15,14 +14,17 @@ export interface AmountRange {
 
 type AmountRangeText = Record<keyof AmountRange, string>;
 
+type IssueKey = `errors.${AmountErrorCode}` | 'groups.filters.rangeReversed';
+
 const FIELD_NAMES = ['minAmount', 'maxAmount'] as const;
 
-function createRangeSchema(t: TFunction): z.ZodType<AmountRange, z.ZodTypeDef, AmountRangeText> {
+/** Each issue's message is a resource key, so that it is translated when it is shown. */
+function createRangeSchema(): z.ZodType<AmountRange, z.ZodTypeDef, AmountRangeText> {
   const optionalAmount = z.string().transform((text, context) => {
     if (text.trim() === '') return undefined;
     const result = parseAmount(text);
     if (result.isValid) return result.value;
-    context.addIssue({ code: 'custom', message: t(`errors.${result.code}`) });
+    context.addIssue({ code: 'custom', message: `errors.${result.code}` });
     return z.NEVER;
   });
 
@@ -30,7 +32,7 @@ function createRangeSchema(t: TFunction): z.ZodType<AmountRange, z.ZodTypeDef, A
     .object({ minAmount: optionalAmount, maxAmount: optionalAmount })
     .refine(({ minAmount = 0, maxAmount = Infinity }) => !(minAmount > maxAmount), {
       path: ['maxAmount'],
-      message: t('groups.filters.rangeReversed'),
+      message: 'groups.filters.rangeReversed',
     });
 }
 
@@ -51,7 +53,7 @@ export function AmountRangeSheet({
 }: AmountRangeSheetProps): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm<AmountRangeText, unknown, AmountRange>({
-    resolver: zodResolver(createRangeSchema(t)),
+    resolver: zodResolver(createRangeSchema()),
     defaultValues: {
       minAmount: formatBound(range.minAmount),
       maxAmount: formatBound(range.maxAmount),
@@ -94,7 +96,7 @@ export function AmountRangeSheet({
               inputMode="decimal"
               value={field.value}
               onChangeText={field.onChange}
-              error={fieldState.error?.message}
+              error={fieldState.error && t(fieldState.error.message as IssueKey)}
             />
           )}
         />

@@ -19,11 +19,22 @@ export function FirstDrawCard({ group }: { group: Group }): ReactElement {
           <Text variant="label">{t('groupDetail.firstDraw')}</Text>
           <Text variant="caption" color="gold">
             {hasPassed
-              ? t('groupDetail.startDatePassed')
+              ? t(
+                  group.isOrganizer
+                    ? 'groupDetail.ownStartDatePassed'
+                    : 'groupDetail.startDatePassed',
+                )
               : formatDrawDate(t, group, group.startDate)}
           </Text>
         </Stack>
-        {!hasPassed && <Countdown target={group.firstDrawAt} variant="title" color="gold" />}
+        {!hasPassed && (
+          <Countdown
+            target={group.firstDrawAt}
+            variant="title"
+            color="gold"
+            allowFontScaling={false}
+          />
+        )}
       </Row>
       <GroupProgress group={group} isOnTint />
     </Card>

@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { Group } from '@/api/generated/types.gen';
-import { Header, IconButton, SegmentedControl, Statistics, type Statistic } from '@/components/ui';
+import {
+  Header,
+  IconButton,
+  SegmentedControl,
+  Skeleton,
+  Statistics,
+  type Statistic,
+} from '@/components/ui';
 import type { GroupDetailTab } from '@/types/navigation';
 import { hasGroupStarted, isActiveMember } from '@/utils/groups';
 import { formatAmount } from '@/utils/money';
@@ -33,6 +40,7 @@ function buildStatistics(t: TFunction, group: Group): Statistic[] {
 
 interface GroupHeaderProps {
   group: Group | undefined;
+  isLoading: boolean;
   tab: GroupDetailTab;
   onTabChange: (tab: GroupDetailTab) => void;
   onBack: () => void;
@@ -41,6 +49,7 @@ interface GroupHeaderProps {
 
 export function GroupHeader({
   group,
+  isLoading,
   tab,
   onTabChange,
   onBack,
@@ -48,7 +57,15 @@ export function GroupHeader({
 }: GroupHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
-  if (!group) return <Header title={t('groupDetail.title')} onBack={onBack} />;
+  const hasStatistics = height / fontScale >= MIN_HEIGHT_FOR_STATISTICS;
+  if (!group) {
+    return (
+      <Header title={t('groupDetail.title')} onBack={onBack}>
+        {isLoading && hasStatistics && <Skeleton height={61} isOnBrand />}
+        {isLoading && <Skeleton height={44} isOnBrand />}
+      </Header>
+    );
+  }
 
   return (
     <Header
@@ -70,9 +87,7 @@ export function GroupHeader({
         )
       }
     >
-      {height / fontScale >= MIN_HEIGHT_FOR_STATISTICS && (
-        <Statistics variant="card" items={buildStatistics(t, group)} />
-      )}
+      {hasStatistics && <Statistics variant="card" items={buildStatistics(t, group)} />}
       <SegmentedControl
         options={TABS.map((value) => ({ value, label: t(`groupDetail.tabs.${value}`) }))}
         value={tab}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,7 @@ import { Banner } from '@/components/ui';
 /** Explains where the group or the user's membership stands, when that is not the usual case. */
 export function GroupStatusBanner({ group }: { group: Group }): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { status, myMembership, rejectReason } = group;
 
   if (status === 'cancelled')
@@ -29,6 +31,10 @@ export function GroupStatusBanner({ group }: { group: Group }): ReactElement | n
         icon="chatbox-ellipses"
         title={t('groupDetail.banners.rejectedTitle')}
         message={rejectReason}
+        action={{
+          label: t('groupDetail.banners.makeChanges'),
+          onPress: () => navigation.navigate('GroupForm', { groupId: group.id }),
+        }}
       />
     ) : (
       <Banner message={t('groupDetail.banners.draft')} />

@@ -17,6 +17,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useMemberships } from '@/hooks/groups/useMemberships';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { hasGroupStarted, isActiveMember } from '@/utils/groups';
 import { formatMoney } from '@/utils/money';
 
@@ -40,13 +41,14 @@ function ArrearsBanner({ members }: { members: Member[] }): ReactElement {
 
 function MemberStandingRow({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const { overdueAmount, wonRoundNumbers } = member;
 
   return (
     <MemberRow
       member={member}
       trailing={
-        overdueAmount ? (
+        overdueAmount && !isSmallScreen ? (
           <>
             <Amount santim={overdueAmount} color="danger" isUnitHidden />
             <Badge tone="danger" label={t('groupDetail.members.overdue')} />
@@ -54,6 +56,11 @@ function MemberStandingRow({ member }: { member: Member }): ReactElement {
         ) : null
       }
     >
+      {overdueAmount && isSmallScreen ? (
+        <Text variant="caption" weight="semibold" color="danger">
+          {t('groupDetail.members.overdueAmount', { amount: formatMoney(t, overdueAmount) })}
+        </Text>
+      ) : null}
       {wonRoundNumbers.length > 0 && (
         <Text variant="caption" color="gold">
           {t('groupDetail.members.won', {

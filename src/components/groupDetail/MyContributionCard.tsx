@@ -46,8 +46,8 @@ export function MyContributionCard({ group, shareCount }: MyContributionCardProp
             segments={[
               { value: paidAmount, tone: 'primary' },
               { value: overdueAmount, tone: 'danger' },
-              { value: outstandingAmount - overdueAmount, tone: 'neutral' },
             ]}
+            remainder={outstandingAmount - overdueAmount}
           />
         </>
       ) : (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet } from '@/components/ui';
+import { Button, Sheet, Text } from '@/components/ui';
 import type { ExitConfirmation } from '@/hooks/useExitConfirmation';
 
 interface DiscardSheetProps {
@@ -12,27 +12,35 @@ interface DiscardSheetProps {
 
 export function DiscardSheet({ exit, onSaveDraft }: DiscardSheetProps): ReactElement {
   const { t } = useTranslation();
+
+  function saveDraft(): void {
+    exit.cancel();
+    onSaveDraft?.();
+  }
+
   return (
-    <ConfirmSheet
+    <Sheet
       isVisible={exit.isConfirming}
-      isDestructive
       title={t('groupForm.discard.title')}
-      message={t('groupForm.discard.message')}
-      confirmLabel={t('groupForm.discard.confirm')}
-      cancelLabel={t('groupForm.discard.keep')}
-      onConfirm={exit.confirm}
       onClose={exit.cancel}
+      footer={
+        <>
+          {onSaveDraft && <Button label={t('groupForm.actions.saveDraft')} onPress={saveDraft} />}
+          <Button
+            label={t('groupForm.discard.confirm')}
+            variant={onSaveDraft ? 'dangerTinted' : 'danger'}
+            onPress={exit.confirm}
+          />
+          <Button
+            label={t('groupForm.discard.keep')}
+            variant="text"
+            isCompact
+            onPress={exit.cancel}
+          />
+        </>
+      }
     >
-      {onSaveDraft && (
-        <Button
-          label={t('groupForm.actions.saveDraft')}
-          variant="tinted"
-          onPress={() => {
-            exit.cancel();
-            onSaveDraft();
-          }}
-        />
-      )}
-    </ConfirmSheet>
+      <Text>{t('groupForm.discard.message')}</Text>
+    </Sheet>
   );
 }

@@ -19,7 +19,7 @@ export function PotCard({ shareAmount, totalShares }: PotCardProps): ReactElemen
           <Text variant="caption" color="gold">
             {t('groupForm.pot.label')}
           </Text>
-          <Amount santim={shareAmount * totalShares} variant="title" />
+          <Amount santim={shareAmount * totalShares} variant="title" allowFontScaling={false} />
           <Text variant="caption" color="neutral">
             {t('groupForm.pot.formula', {
               amount: formatMoney(t, shareAmount),

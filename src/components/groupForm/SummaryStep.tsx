@@ -2,16 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Group, NewGroup } from '@/api/generated/types.gen';
-import {
-  Banner,
-  Card,
-  KeyValueRow,
-  ListSkeleton,
-  QueryView,
-  SectionHeader,
-  Stack,
-  Text,
-} from '@/components/ui';
+import { Banner, Card, KeyValueRow, QueryView, SectionHeader, Stack, Text } from '@/components/ui';
 import type { GroupForm } from '@/hooks/groupManage/useGroupForm';
 import type { GroupFormStep } from '@/utils/groupForm';
 import { formatMoney } from '@/utils/money';
@@ -19,7 +10,7 @@ import { joinDetails } from '@/utils/text';
 
 import { PotCard } from './PotCard';
 import { ScheduleGrid } from './ScheduleGrid';
-import { ScheduleSummary } from './ScheduleSummary';
+import { ScheduleSummary, ScheduleSummarySkeleton } from './ScheduleSummary';
 
 type Notice = 'acceptanceNotice' | 'reviewNotice' | 'publicNotice';
 
@@ -89,7 +80,7 @@ export function SummaryStep({ form, terms, group }: SummaryStepProps): ReactElem
           t('groups.card.nextDraw', { time: terms.drawTime }),
         ),
       )}
-      <QueryView isInline query={form.preview} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryView isInline query={form.preview} skeleton={<ScheduleSummarySkeleton />}>
         {(preview) => (
           <>
             <ScheduleSummary {...preview} />

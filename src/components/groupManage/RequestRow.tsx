@@ -10,7 +10,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing } from '@/theme';
 import { formatRecentTime } from '@/utils/dates';
-import { formatMemberName, joinDetails } from '@/utils/text';
+import { formatMemberName } from '@/utils/text';
 
 function findApprovalBlocker(
   group: Group,
@@ -44,16 +44,18 @@ export function RequestRow({ group, member }: { group: Group; member: Member }):
   return (
     <Stack gap="none" style={styles.request}>
       <MemberRow member={member}>
+        {!member.phone && !member.requestedShares && (
+          <Text variant="caption" color="muted">
+            {t('groupManage.members.phoneHidden')}
+          </Text>
+        )}
         {member.requestedShares ? (
           <Text variant="caption" weight="semibold" color="info">
             {t('groupManage.members.asksForMore', { requested: member.requestedShares })}
           </Text>
         ) : (
           <Text variant="caption" color="muted">
-            {joinDetails(
-              !member.phone && t('groupManage.members.phoneHidden'),
-              t('groupManage.members.askedAt', { time: formatRecentTime(t, member.joinedAt) }),
-            )}
+            {t('groupManage.members.askedAt', { time: formatRecentTime(t, member.joinedAt) })}
           </Text>
         )}
         {blocker && (

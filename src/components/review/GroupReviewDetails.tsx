@@ -5,7 +5,7 @@ import type { GroupInReview } from '@/api/generated/types.gen';
 import { GroupTerms } from '@/components/groups/GroupTerms';
 import { ListCard, ListRow, Text, Tile } from '@/components/ui';
 import { formatDate } from '@/utils/dates';
-import { formatMemberName, getInitials, joinDetails } from '@/utils/text';
+import { formatMemberName, getInitials } from '@/utils/text';
 
 export function GroupReviewDetails({ group }: { group: GroupInReview }): ReactElement {
   const { t } = useTranslation();
@@ -20,13 +20,14 @@ export function GroupReviewDetails({ group }: { group: GroupInReview }): ReactEl
         <ListRow
           leading={<Tile label={getInitials(organizerName, 2)} isRound />}
           title={t('groups.organizedBy', { name: organizerName })}
-          subtitle={joinDetails(
-            t('groupManage.review.organizerSince', {
-              date: formatDate(t, group.organizerCreatedAt),
-            }),
-            t('groupManage.review.completedGroups', { count: group.organizerCompletedGroupCount }),
-          )}
-        />
+          subtitle={t('groupManage.review.organizerSince', {
+            date: formatDate(t, group.organizerCreatedAt),
+          })}
+        >
+          <Text variant="caption" color="muted">
+            {t('groupManage.review.completedGroups', { count: group.organizerCompletedGroupCount })}
+          </Text>
+        </ListRow>
       </ListCard>
       <GroupTerms group={group} />
     </>

@@ -5,6 +5,7 @@ export const groupDetail: Translation<typeof english> = {
   title: 'እቁብ',
   firstDraw: 'የመጀመሪያ ዕጣ',
   startDatePassed: 'የታቀደው ቀን አልፏል። ሰብሳቢው አዲስ ቀን ይወስናሉ።',
+  ownStartDatePassed: 'የታቀደው ቀን አልፏል። እቁቡ ከመጀመሩ በፊት አዲስ ቀን ይመርጣሉ።',
   requestSent: 'ጥያቄዎ ለሰብሳቢው ተልኳል',
   askForShares_one: '{{count}} ድርሻ ይጠይቁ',
   askForShares_other: '{{count}} ድርሻዎች ይጠይቁ',
@@ -46,6 +47,7 @@ export const groupDetail: Translation<typeof english> = {
   banners: {
     draft: 'ይህ ረቂቅ ነው። ገና ማንም መቀላቀል አይችልም።',
     rejectedTitle: 'ገምጋሚው ማስተካከያ ጠይቀዋል',
+    makeChanges: 'ማስተካከያውን ያድርጉ',
     pendingReview: 'እቁቡ በግምገማ ላይ ነው። ሲጸድቅ «ያስሱ» ውስጥ ይታያል።',
     cancelled: 'ይህ እቁብ ሳይጀመር ተሰርዟል። ማንም ዕዳ የለበትም።',
     completed: 'የሁሉም ዙሮች ዕጣ ወጥቷል።',
@@ -76,6 +78,7 @@ export const groupDetail: Translation<typeof english> = {
   },
   members: {
     overdue: 'ጊዜው ያለፈበት',
+    overdueAmount: 'ጊዜው ያለፈበት {{amount}}',
     count_one: '{{count}} አባል',
     count_other: '{{count}} አባላት',
     sharesTaken: 'ከ{{total}} ድርሻ {{filled}} ተይዟል',

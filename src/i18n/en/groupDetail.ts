@@ -2,6 +2,7 @@ export const groupDetail = {
   title: 'Group',
   firstDraw: 'First draw',
   startDatePassed: 'The planned date has passed. The organizer will set a new one.',
+  ownStartDatePassed: 'The planned date has passed. You choose a new one before the start.',
   requestSent: 'Your request was sent to the organizer',
   askForShares_one: 'Ask for {{count}} share',
   askForShares_other: 'Ask for {{count}} shares',
@@ -43,6 +44,7 @@ export const groupDetail = {
   banners: {
     draft: 'This is a draft. Nobody can join it yet.',
     rejectedTitle: 'The reviewer asked for changes',
+    makeChanges: 'Make the changes',
     pendingReview: 'A reviewer is checking this group. It appears in Discover once it is approved.',
     cancelled: 'This group was cancelled before it started. Nobody owes anything.',
     completed: 'Every round has been drawn.',
@@ -74,6 +76,7 @@ export const groupDetail = {
   },
   members: {
     overdue: 'Overdue',
+    overdueAmount: '{{amount}} overdue',
     count_one: '{{count}} member',
     count_other: '{{count}} members',
     sharesTaken: '{{filled}} of {{total}} shares taken',

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isApiError } from '@/api/ApiError';
+import { ACTION_PRESENTATIONS } from '@/components/groupDetail/actionPresentation';
 import { GroupActionButton } from '@/components/groupDetail/GroupActionButton';
 import { GroupHeader } from '@/components/groupDetail/GroupHeader';
 import { GroupSheets, type OpenGroupSheet } from '@/components/groupDetail/GroupSheets';
@@ -30,7 +31,8 @@ function GroupDetail({ navigation, route }: RootScreenProps<'GroupDetail'>): Rea
   // Access has ended, such as after a removal, so the cached group is no longer the user's to see.
   const isUnavailable = isApiError(groupQuery.error, 'not_found');
   const actions = group && !isUnavailable ? listGroupActions(group) : [];
-  const [mainAction] = actions;
+  const mainAction = actions.find((action) => !ACTION_PRESENTATIONS[action].isDestructive);
+  const hasMenu = actions.some((action) => action !== mainAction);
 
   function runAction(action: GroupAction): void {
     setOpenSheet(null);
@@ -92,12 +94,11 @@ function GroupDetail({ navigation, route }: RootScreenProps<'GroupDetail'>): Rea
       header={
         <GroupHeader
           group={group}
+          isLoading={groupQuery.isLoading}
           tab={tab}
           onTabChange={(value) => navigation.setParams({ tab: value })}
           onBack={navigation.goBack}
-          onOpenMenu={
-            actions.length > 1 ? () => setOpenSheet({ kind: 'menu', membership: null }) : undefined
-          }
+          onOpenMenu={hasMenu ? () => setOpenSheet({ kind: 'menu', membership: null }) : undefined}
         />
       }
       footer={

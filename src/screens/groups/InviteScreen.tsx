@@ -37,7 +37,10 @@ export function InviteScreen({ navigation, route }: RootScreenProps<'Invite'>): 
           title={t('groupManage.invite.unavailableTitle')}
           message={t('groupManage.invite.unavailableMessage')}
         >
-          <Button label={t('groupManage.backToGroup')} onPress={navigation.goBack} />
+          <Button
+            label={t('groupManage.backToGroup')}
+            onPress={() => navigation.popTo('GroupDetail', { groupId })}
+          />
         </EmptyState>
       );
     }

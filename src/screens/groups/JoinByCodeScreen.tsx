@@ -32,6 +32,7 @@ export function JoinByCodeScreen({
   const groupQuery = useGroupByJoinCode(code);
   const isUnknownCode = isApiError(groupQuery.error, 'join_code_not_found');
   const group = isUnknownCode ? undefined : groupQuery.data;
+  const isLookupPending = groupQuery.isEnabled && !group && !isUnknownCode;
 
   function openGroup(): void {
     if (group) navigation.replace('GroupDetail', { groupId: group.id, joinCode: code });
@@ -44,7 +45,7 @@ export function JoinByCodeScreen({
         <Button label={t('groups.joinByCode.open')} isDisabled={!group} onPress={openGroup} />
       }
     >
-      <OfflineNotice />
+      {!isLookupPending && <OfflineNotice />}
       <ScrollBody>
         <CodeInput
           label={t('groups.joinByCode.label')}
@@ -69,7 +70,7 @@ export function JoinByCodeScreen({
             <GroupCard group={group} onPress={openGroup} />
           </>
         )}
-        {groupQuery.isEnabled && !group && !isUnknownCode && (
+        {isLookupPending && (
           <QueryPlaceholder query={groupQuery} skeleton={<GroupCardSkeleton cardCount={1} />} />
         )}
       </ScrollBody>
