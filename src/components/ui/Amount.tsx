@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_CHROME_FONT_SCALE } from '@/theme';
 import { formatAmount, formatMoney } from '@/utils/money';
 
 import { Text, type TextProps } from './Text';
 
-/** A longer display amount uses a smaller size, so that it fits 320 points with large text. */
+/** A longer display amount is smaller and scales less, so that it fits 320 points. */
 const MAX_DISPLAY_LENGTH = 10;
 const LONG_DISPLAY_STYLE = { fontSize: 28, lineHeight: 36 };
 
@@ -36,6 +37,7 @@ export function Amount({
     <Text
       variant={variant}
       color={color}
+      maxFontSizeMultiplier={isLongDisplay ? MAX_CHROME_FONT_SCALE : undefined}
       style={[isLongDisplay && LONG_DISPLAY_STYLE, style]}
       {...textProps}
     >

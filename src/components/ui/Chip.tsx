@@ -51,9 +51,10 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 const useStyles = createStyles(({ colors, tones }) => ({
   chip: {
     minHeight: MIN_TARGET_SIZE,
-    maxWidth: 260,
+    maxWidth: 288,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.pill,

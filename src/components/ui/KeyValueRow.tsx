@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ForegroundColor } from '@/theme';
+import { spacing, type ForegroundColor } from '@/theme';
 
 import { Row } from './Stack';
 import { Text } from './Text';
+
+const SHORT_LABEL_LENGTH = 6;
 
 interface KeyValueRowProps {
   label: string;
@@ -22,8 +24,12 @@ export function KeyValueRow({
 }: KeyValueRowProps): ReactElement {
   return (
     <Row gap="xs">
-      <Row accessible isFlexible isWrapping justify="flex-end" style={styles.pair}>
-        <Text variant="caption" color="muted" style={styles.label}>
+      <Row accessible gap="none" isFlexible isWrapping justify="flex-end" style={styles.pair}>
+        <Text
+          variant="caption"
+          color="muted"
+          style={[styles.label, label.length > SHORT_LABEL_LENGTH && styles.longLabel]}
+        >
           {label}
         </Text>
         <Text variant="label" color={valueColor} align="right" style={styles.value}>
@@ -36,9 +42,10 @@ export function KeyValueRow({
 }
 
 const styles = StyleSheet.create({
-  pair: { rowGap: 0 },
+  pair: { columnGap: spacing.md },
+  label: { flexGrow: 1, flexShrink: 1, fontSize: 14 },
   // The value moves to its own line when it would leave the label less than this width.
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 88, fontSize: 14 },
+  longLabel: { flexBasis: 88 },
   value: { flexShrink: 1 },
   // The 44-point target overlaps the gaps around the row instead of widening them.
   trailing: { marginVertical: -6, marginRight: -10 },

@@ -4,7 +4,7 @@ import { Animated, StyleSheet, type DimensionValue } from 'react-native';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { brandColors, radius, spacing, useTheme } from '@/theme';
 
-import { ListCard } from './Card';
+import { Card, ListCard } from './Card';
 import { Row, Stack } from './Stack';
 
 const PULSE_DURATION_MS = 1400;
@@ -65,4 +65,21 @@ export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });
+/** The shape of a `Card` of `KeyValueRow`s. */
+export function KeyValueSkeleton({ rowCount = 3 }: { rowCount?: number }): ReactElement {
+  return (
+    <Card>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Row key={index} justify="space-between" style={styles.pair}>
+          <Skeleton width="25%" />
+          <Skeleton width="40%" />
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  pair: { paddingVertical: spacing.xs },
+});
