@@ -10,6 +10,7 @@ import type { Client } from '@/api/generated/client';
 import type { Page } from '@/api/pagination';
 
 import { useApiClient } from './useApiClient';
+import { useIsOnline } from './useIsOnline';
 
 interface PageRequest {
   client: Client;
@@ -27,6 +28,7 @@ export function useInfiniteList<Item>(
   fetchPage: (request: PageRequest) => Promise<{ data: Page<Item> }>,
 ): UseInfiniteQueryResult<Item[]> {
   const client = useApiClient();
+  const isOnline = useIsOnline();
   return useInfiniteQuery({
     queryKey,
     queryFn: async ({ signal, pageParam: cursor }) =>
@@ -34,6 +36,7 @@ export function useInfiniteList<Item>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: joinPages<Item>,
-    placeholderData: keepPreviousData,
+    // Offline, the old items would stay under the new filter indefinitely.
+    placeholderData: isOnline ? keepPreviousData : undefined,
   });
 }

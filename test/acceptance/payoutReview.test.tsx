@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { getPayout } from '@/api/generated/sdk.gen';
 import type { Payout, PayoutDetail } from '@/api/generated/types.gen';
@@ -97,6 +97,18 @@ it('returns a failed transfer to the queue', async () => {
     status: 'pending',
     failureReason: 'Wallet closed',
   });
+});
+
+it('shows no rows of the previous filter while offline', async () => {
+  const { device } = await openReview('Tigist Alemu');
+  await pressButton('Close');
+  act(() => device.setConnected(false));
+
+  await pressButton('On hold');
+
+  expect(await screen.findByText('This will load when you are back online.')).toBeOnTheScreen();
+  expect(screen.queryByText('Tigist Alemu')).toBeNull();
+  expect(screen.getByRole('button', { name: /^All$/ })).toBeEnabled();
 });
 
 it('records a hold and its release in the audit log', async () => {

@@ -1,7 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ListBody, ListSkeleton, QueryView } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ListBody,
+  ListSkeleton,
+  QueryNotice,
+  QueryPlaceholder,
+} from '@/components/ui';
 import { useUserId } from '@/hooks/auth/useUserId';
 import { type QueueFilter, usePayoutQueue, useQueueTotals } from '@/hooks/review/usePayoutQueue';
 import { getPayoutStage } from '@/utils/payouts';
@@ -18,8 +25,10 @@ export function PayoutReviewList(): ReactElement {
   const [openPayoutId, setOpenPayoutId] = useState<string | null>(null);
   const queueQuery = usePayoutQueue(filter);
   const totalsQuery = useQueueTotals();
+  const payouts = queueQuery.data;
+  const isFiltered = Boolean(filter.kind ?? filter.stage);
 
-  const nextPayout = queueQuery.data?.find(
+  const nextPayout = payouts?.find(
     (payout) =>
       payout.id !== openPayoutId &&
       payout.userId !== userId &&
@@ -28,41 +37,44 @@ export function PayoutReviewList(): ReactElement {
   const filters = (
     <PayoutQueueFilters filter={filter} totals={totalsQuery.data} onChange={setFilter} />
   );
-  const emptyState =
-    filter.kind || filter.stage ? (
-      <EmptyState icon="funnel-outline" tone="neutral" title={t('reviewQueue.empty.filteredTitle')}>
-        <Button
-          label={t('reviewQueue.empty.showAll')}
-          variant="tinted"
-          onPress={() => setFilter({})}
-        />
-      </EmptyState>
-    ) : (
-      <EmptyState
-        icon="checkmark-done"
-        title={t('reviewQueue.empty.title')}
-        message={t('reviewQueue.empty.message')}
+  const emptyState = isFiltered ? (
+    <EmptyState icon="funnel-outline" tone="neutral" title={t('reviewQueue.empty.filteredTitle')}>
+      <Button
+        label={t('reviewQueue.empty.showAll')}
+        variant="tinted"
+        onPress={() => setFilter({})}
       />
-    );
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="checkmark-done"
+      title={t('reviewQueue.empty.title')}
+      message={t('reviewQueue.empty.message')}
+    />
+  );
 
   return (
     <>
-      <QueryView query={queueQuery} skeleton={<ListSkeleton rowCount={6} />}>
-        {(payouts) => (
-          <ListBody
-            isCard
-            data={payouts}
-            keyExtractor={(payout) => payout.id}
-            renderItem={({ item }) => (
-              <QueuedPayoutRow payout={item} onPress={() => setOpenPayoutId(item.id)} />
-            )}
-            pagination={queueQuery}
-            onRefresh={() => Promise.all([queueQuery.refetch(), totalsQuery.refetch()])}
-            ListHeaderComponent={filters}
-            ListEmptyComponent={emptyState}
-          />
+      {payouts && <QueryNotice query={queueQuery} />}
+      <ListBody
+        isCard
+        data={payouts}
+        keyExtractor={(payout) => payout.id}
+        renderItem={({ item }) => (
+          <QueuedPayoutRow payout={item} onPress={() => setOpenPayoutId(item.id)} />
         )}
-      </QueryView>
+        pagination={queueQuery}
+        onRefresh={() => Promise.all([queueQuery.refetch(), totalsQuery.refetch()])}
+        // The chips stay while a filter loads or fails, so that it can be changed again.
+        ListHeaderComponent={isFiltered || payouts?.length ? filters : null}
+        ListEmptyComponent={
+          payouts ? (
+            emptyState
+          ) : (
+            <QueryPlaceholder query={queueQuery} skeleton={<ListSkeleton rowCount={6} />} />
+          )
+        }
+      />
       {openPayoutId && (
         <PayoutReviewSheet
           key={openPayoutId}
