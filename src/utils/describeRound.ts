@@ -19,3 +19,12 @@ export function describeRound(
     detail,
   );
 }
+
+/** `Merkato Traders · Round 4`. A no-break space keeps the number with its word. */
+export function describeGroupRound(
+  t: TFunction,
+  { groupName, roundNumber }: { groupName: string | null; roundNumber: number },
+): string {
+  const round = t('common.roundNumber', { number: roundNumber }).replace(' ', '\u00a0');
+  return joinDetails(groupName, round);
+}

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { z } from 'zod/v3';
 
 import type { PayoutAccountRequest } from '@/api/generated/types.gen';
@@ -8,6 +7,9 @@ import { countCharacters } from './text';
 
 const NAME_LENGTH = { minimumLength: 2, maximumLength: 60 };
 const BANK_DIGIT_COUNT = { minimumDigitCount: 5, maximumDigitCount: 20 };
+
+/** The parameters of the error codes that `payoutAccountSchema` reports. */
+export const PAYOUT_ACCOUNT_LIMITS = { ...NAME_LENGTH, ...BANK_DIGIT_COUNT };
 
 export type PayoutAccountValues = Omit<PayoutAccountRequest, 'code'>;
 
@@ -19,37 +21,32 @@ function isBankAccountNumber(input: string): boolean {
   );
 }
 
-function findNumberError(t: TFunction, values: PayoutAccountValues): string | null {
-  if (values.kind === 'bank') {
-    const isValid = isBankAccountNumber(values.accountNumber);
-    return isValid ? null : t('errors.bank_account_number_invalid', BANK_DIGIT_COUNT);
+function findNumberErrorCode({ kind, accountNumber }: PayoutAccountValues): string | null {
+  if (kind === 'bank') {
+    return isBankAccountNumber(accountNumber) ? null : 'bank_account_number_invalid';
   }
-  const phone = parsePhone(values.accountNumber);
-  return phone.isValid ? null : t(`errors.${phone.code}`);
+  const phone = parsePhone(accountNumber);
+  return phone.isValid ? null : phone.code;
 }
 
-/** Checks the server's rules first, so that no code is texted for an account that it would refuse. */
-export function createPayoutAccountSchema(t: TFunction): z.ZodType<PayoutAccountValues> {
-  const nameSchema = z
-    .string()
-    .trim()
-    .refine(
-      (name) => countCharacters(name) >= NAME_LENGTH.minimumLength,
-      t('errors.text_too_short', NAME_LENGTH),
-    )
-    .refine(
-      (name) => countCharacters(name) <= NAME_LENGTH.maximumLength,
-      t('errors.text_too_long', NAME_LENGTH),
-    );
-  return z
-    .object({
-      kind: z.enum(['wallet', 'bank']),
-      providerName: nameSchema,
-      accountNumber: z.string(),
-      holderName: nameSchema,
-    })
-    .superRefine((values, context) => {
-      const message = findNumberError(t, values);
-      if (message) context.addIssue({ code: 'custom', path: ['accountNumber'], message });
-    });
-}
+const nameSchema = z
+  .string()
+  .trim()
+  .refine((name) => countCharacters(name) >= NAME_LENGTH.minimumLength, 'text_too_short')
+  .refine((name) => countCharacters(name) <= NAME_LENGTH.maximumLength, 'text_too_long');
+
+/**
+ * Checks the server's rules first, so that no code is texted for an account that it would refuse.
+ * Each issue's `message` is an error code.
+ */
+export const payoutAccountSchema: z.ZodType<PayoutAccountValues> = z
+  .object({
+    kind: z.enum(['wallet', 'bank']),
+    providerName: nameSchema,
+    accountNumber: z.string(),
+    holderName: nameSchema,
+  })
+  .superRefine((values, context) => {
+    const message = findNumberErrorCode(values);
+    if (message) context.addIssue({ code: 'custom', path: ['accountNumber'], message });
+  });

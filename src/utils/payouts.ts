@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Payout, PayoutStatus } from '@/api/generated/types.gen';
 
-import { joinDetails } from './text';
+import { describeGroupRound } from './describeRound';
 
 export type PayoutStage = PayoutStatus | 'held';
 
@@ -14,5 +14,5 @@ export function getPayoutStage({ status, holdReason }: Payout): PayoutStage {
 export function formatPayoutSource(t: TFunction, { groupName, roundNumber }: Payout): string {
   return roundNumber === null
     ? t('payouts.kinds.refund')
-    : joinDetails(groupName, t('common.roundNumber', { number: roundNumber }));
+    : describeGroupRound(t, { groupName, roundNumber });
 }

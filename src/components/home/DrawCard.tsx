@@ -1,11 +1,11 @@
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { UpcomingDraw } from '@/api/generated/types.gen';
-import { Card, Countdown, Row, Stack, Text, Tile } from '@/components/ui';
+import { Card, Countdown, getTitleVariant, Row, Stack, Text, Tile } from '@/components/ui';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { spacing } from '@/theme';
 import { formatTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
@@ -25,7 +25,7 @@ export function DrawCard({ draw }: { draw: UpcomingDraw }): ReactElement {
       <Row>
         {!isSmallScreen && <Tile icon="trophy" tone="highlight" />}
         <Stack gap="none" isFlexible>
-          <Text variant="label" color="onBrand" numberOfLines={2}>
+          <Text variant={getTitleVariant(draw.groupName, 'label')} color="onBrand">
             {draw.groupName}
           </Text>
           <Text variant="caption" color="onBrandMuted">

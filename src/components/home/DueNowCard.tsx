@@ -25,20 +25,20 @@ export function DueNowCard({ dueNow, onPayAll }: DueNowCardProps): ReactElement 
 
   return (
     <Card>
-      <Row gap="xs" justify="space-between" isWrapping accessible>
-        <Stack gap="none">
-          <Text variant="caption" color="muted">
-            {t('home.dueNow.title', { count: groups.length })}
-          </Text>
+      <Stack gap="none" accessible>
+        <Text variant="caption" color="muted">
+          {t('home.dueNow.title', { count: groups.length })}
+        </Text>
+        <Row gap="xs" justify="space-between" isWrapping>
           <Amount santim={amount} variant="title" />
-        </Stack>
-        {overdueRoundCount > 0 && (
-          <Badge
-            tone="danger"
-            label={t('home.dueNow.overdueCount', { count: overdueRoundCount })}
-          />
-        )}
-      </Row>
+          {overdueRoundCount > 0 && (
+            <Badge
+              tone="danger"
+              label={t('home.dueNow.overdueCount', { count: overdueRoundCount })}
+            />
+          )}
+        </Row>
+      </Stack>
       <SplitBar segments={segments} />
       <Button label={t('home.dueNow.payAll')} isDisabled={!isOnline} onPress={onPayAll} />
     </Card>

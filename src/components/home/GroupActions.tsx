@@ -1,10 +1,10 @@
-import { spacing } from '@/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row } from '@/components/ui';
+import { spacing } from '@/theme';
 
 /** The two ways into a group. `isPrimary` makes them the screen's main action. */
 export function GroupActions({ isPrimary = false }: { isPrimary?: boolean }): ReactElement {

@@ -1,4 +1,3 @@
-import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Dashboard } from '@/api/generated/types.gen';
 import {
   Amount,
+  getTitleVariant,
   Header,
   IconButton,
   Row,
@@ -15,8 +15,9 @@ import {
   Text,
   Tile,
 } from '@/components/ui';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useServerClock } from '@/hooks/useServerClock';
-import { MIN_TARGET_SIZE } from '@/theme';
+import { MAX_CHROME_FONT_SCALE, MIN_TARGET_SIZE } from '@/theme';
 import { formatTime } from '@/utils/dates';
 import { formatAmount, formatMoney } from '@/utils/money';
 import { getInitials } from '@/utils/text';
@@ -42,6 +43,7 @@ export function HomeHeader({ dashboard, isLoading }: HomeHeaderProps): ReactElem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dayPeriod = useServerClock(getDayPeriod);
+  const isGreetingAlone = !dashboard && !isLoading;
   const unreadCount = dashboard?.unreadNotificationCount ?? 0;
 
   return (
@@ -55,11 +57,20 @@ export function HomeHeader({ dashboard, isLoading }: HomeHeaderProps): ReactElem
           isRound
         />
         <Stack gap="none" isFlexible>
-          <Text variant="caption" color="onBrandMuted">
+          <Text
+            variant={isGreetingAlone ? 'heading' : 'caption'}
+            color={isGreetingAlone ? 'onBrand' : 'onBrandMuted'}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
             {t(`home.greetings.${dayPeriod}`)}
           </Text>
           {dashboard && (
-            <Text role="heading" variant="heading" color="onBrand" numberOfLines={1}>
+            <Text
+              role="heading"
+              variant={getTitleVariant(dashboard.displayName, 'heading')}
+              color="onBrand"
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            >
               {dashboard.displayName}
             </Text>
           )}
@@ -101,7 +112,7 @@ function Totals({ dashboard }: { dashboard: Dashboard }): ReactElement {
   return (
     <>
       <Stack gap="none" accessible>
-        <Text variant="caption" color="onBrandMuted">
+        <Text variant="caption" color="onBrandMuted" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {t('home.totalSaved')}
         </Text>
         <Amount santim={dashboard.totalSaved} variant="display" color="onBrand" />

@@ -81,7 +81,7 @@ export function MonthlyChart({ months }: { months: MonthlyAmount[] }): ReactElem
                 // A bar of half its column's width is centered in the column.
                 barPercentage: width / months.length / 2 / BASE_BAR_WIDTH,
                 barRadius: 6,
-                formatTopBarValue: (santim) => (santim > 0 ? formatBarValue(t, santim) : ''),
+                formatTopBarValue: (santim) => formatBarValue(t, santim),
                 // The labels are not rotated, and react-native-svg has deprecated `origin`.
                 propsForLabels: { fontFamily: fontFamilies.regular, origin: undefined },
                 propsForTopLabels: { fontFamily: fontFamilies.semibold, dy: VALUE_LABEL_OFFSET },

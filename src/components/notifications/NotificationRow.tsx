@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import type { Notification } from '@/api/generated/types.gen';
 import { Icon, Row, Stack, Text, Tile, Touchable } from '@/components/ui';
-import { createStyles, radius, spacing } from '@/theme';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
+import { createStyles, MAX_CHROME_FONT_SCALE, radius, spacing } from '@/theme';
 import { formatTime } from '@/utils/dates';
 import { formatNotificationText } from '@/utils/notificationText';
 import { joinDetails } from '@/utils/text';
@@ -20,11 +21,20 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSmallScreen = useIsSmallScreen();
   const { title, message } = formatNotificationText(t, notification.body);
   const { icon, tone, action } = getNotificationAppearance(notification.body);
   const time = formatTime(notification.createdAt);
   const isUnread = notification.readAt === null;
   const actionLabel = isUnread && action && t(`notifications.actions.${action}`);
+  const timestamp = (
+    <Row gap="xs" style={styles.time}>
+      <Text variant="caption" color="muted">
+        {time}
+      </Text>
+      {isUnread && <View style={styles.unreadMark} />}
+    </Row>
+  );
 
   return (
     <Touchable
@@ -44,19 +54,21 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
             <Text variant="label" weight={isUnread ? 'bold' : 'regular'} style={styles.title}>
               {title}
             </Text>
-            <Row gap="xs" style={styles.time}>
-              <Text variant="caption" color="muted">
-                {time}
-              </Text>
-              {isUnread && <View style={styles.unreadMark} />}
-            </Row>
+            {!isSmallScreen && timestamp}
           </Row>
           <Text variant="caption" color={isUnread ? 'default' : 'muted'}>
             {message}
           </Text>
+          {isSmallScreen && timestamp}
           {actionLabel && (
             <Row gap="xs" style={styles.action}>
-              <Text variant="caption" weight="semibold" color="primary" style={styles.actionLabel}>
+              <Text
+                variant="caption"
+                weight="semibold"
+                color="primary"
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                style={styles.actionLabel}
+              >
                 {actionLabel}
               </Text>
               <Icon name="chevron-forward" size={14} color="primary" />

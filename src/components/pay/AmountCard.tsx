@@ -53,7 +53,7 @@ export function AmountCard({ text, onChangeText, balances, error }: AmountCardPr
         {t('pay.amount.label')}
       </Text>
       <Row gap="xs" justify="center">
-        <View style={styles.inputFrame}>
+        <View style={[styles.inputFrame, error !== null && styles.invalidFrame]}>
           {/* An input does not take the width of its text on every platform. This copy does. */}
           <Text
             aria-hidden
@@ -109,6 +109,7 @@ const useStyles = createStyles(({ foreground }) => ({
     borderBottomWidth: 2,
     borderBottomColor: brandColors.gold,
   },
+  invalidFrame: { borderBottomColor: foreground.danger },
   digits: { fontFamily: fontFamilies.bold, fontSize: 44, color: foreground.accent },
   smallDigits: { fontSize: 26 },
   invalidDigits: { color: foreground.danger },

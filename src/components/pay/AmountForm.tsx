@@ -5,7 +5,16 @@ import { StyleSheet } from 'react-native';
 import type { GroupBalance } from '@/api/generated/types.gen';
 import { PaymentLines, PaymentLinesBar } from '@/components/payments/PaymentLines';
 import { isScopeRefusal, PreviewError } from '@/components/payments/PreviewError';
-import { ListSkeleton, ScrollBody, SectionHeader, Stack, Text } from '@/components/ui';
+import {
+  Card,
+  ListSkeleton,
+  Row,
+  ScrollBody,
+  SectionHeader,
+  Stack,
+  Text,
+  Tile,
+} from '@/components/ui';
 import type { TypedAmount } from '@/hooks/dues/useTypedAmount';
 import type { PreviewState } from '@/hooks/payments/usePaymentPreview';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -61,7 +70,16 @@ function LiveSplit({ previewState }: { previewState: PreviewState }): ReactEleme
   }
   if (isLoading) return <ListSkeleton rowCount={2} />;
   if (error && !isScopeRefusal(error)) return <PreviewError previewState={previewState} />;
-  return <Text color="muted">{t(isOnline ? 'pay.amount.hint' : 'pay.amount.offlineHint')}</Text>;
+  return (
+    <Card>
+      <Row>
+        <Tile icon={isOnline ? 'pie-chart-outline' : 'cloud-offline-outline'} tone="neutral" />
+        <Stack isFlexible>
+          <Text color="muted">{t(isOnline ? 'pay.amount.hint' : 'pay.amount.offlineHint')}</Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({ outdated: { opacity: 0.45 } });

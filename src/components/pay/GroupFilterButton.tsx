@@ -37,7 +37,7 @@ export function GroupFilterButton({
         label={
           selectedIds.length > 0
             ? t('pay.filter.groupCount', { count: selectedIds.length })
-            : t('pay.filter.allGroups')
+            : t('pay.filter.allGroupsShort')
         }
         icon={selectedIds.length > 0 ? 'funnel' : 'funnel-outline'}
         variant="onBrand"

@@ -43,7 +43,6 @@ export function PayFooter({
 
   return (
     <>
-      {hasSplitSummary && <PreviewError previewState={previewState} />}
       {hasSplitSummary && preview && (
         <Touchable
           aria-label={t('pay.split.open')}
@@ -59,11 +58,15 @@ export function PayFooter({
           <Icon name="chevron-up" size={16} color="accent" />
         </Touchable>
       )}
-      <PayButton
-        previewState={previewState}
-        isBusy={isPending || isPreselecting}
-        onPay={payOrWarn}
-      />
+      {hasSplitSummary && previewState.error ? (
+        <PreviewError previewState={previewState} />
+      ) : (
+        <PayButton
+          previewState={previewState}
+          isBusy={isPending || isPreselecting}
+          onPay={payOrWarn}
+        />
+      )}
       {sheetScope && <PaymentSheet scope={sheetScope} onClose={() => setSheetScope(null)} />}
     </>
   );

@@ -88,7 +88,8 @@ export function PayForm({ dashboard, groupIds, onChangeGroups }: PayFormProps): 
       )}
     </Header>
   );
-  const footer = !hasNothingToPay && (
+  const hasListFailed = mode === 'dues' && roundsQuery.isLoadingError;
+  const footer = !hasNothingToPay && !hasListFailed && (
     <PayFooter
       scope={scope}
       previewState={previewState}

@@ -3,20 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Payment } from '@/api/generated/types.gen';
-import {
-  Banner,
-  Card,
-  Countdown,
-  Divider,
-  KeyValueRow,
-  Row,
-  SectionHeader,
-  Text,
-} from '@/components/ui';
+import { Banner, Card, CopyButton, KeyValueRow, SectionHeader } from '@/components/ui';
 import { formatDateTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
 import { PaymentLines } from './PaymentLines';
+import { ResultExplanation } from './ResultExplanation';
 import { getResultState } from './ResultHeader';
 
 /** What the payment's state means, its split, and the figures of its receipt. */
@@ -30,16 +22,7 @@ export function ResultDetails({ payment }: { payment: Payment }): ReactElement {
       {state === 'confirmed' ? (
         <AdjustmentNotices payment={payment} />
       ) : (
-        <Card>
-          <Text>{t(`pay.result.${state}.message`)}</Text>
-          {state === 'waiting' && <Divider />}
-          {state === 'waiting' && (
-            <Row justify="space-between" isWrapping>
-              <Text color="muted">{t('pay.result.timeLeft')}</Text>
-              <Countdown target={payment.expiresAt} color="gold" />
-            </Row>
-          )}
-        </Card>
+        <ResultExplanation state={state} expiresAt={payment.expiresAt} />
       )}
       {state === 'waiting' && <SectionHeader isMinor title={t('pay.result.plannedSplit')} />}
       {state !== 'unopened' && lines.length > 0 && <PaymentLines lines={lines} />}
@@ -49,7 +32,18 @@ export function ResultDetails({ payment }: { payment: Payment }): ReactElement {
           label={t('pay.result.date')}
           value={formatDateTime(t, payment.confirmedAt ?? payment.createdAt)}
         />
-        {providerRef && <KeyValueRow label={t('pay.result.providerRef')} value={providerRef} />}
+        {providerRef && (
+          <KeyValueRow
+            label={t('pay.result.providerRef')}
+            value={providerRef}
+            // Without a receipt to share, the reference is what a member quotes to the provider.
+            trailing={
+              !receiptNumber && (
+                <CopyButton value={providerRef} label={t('pay.result.copyProviderRef')} />
+              )
+            }
+          />
+        )}
       </Card>
     </>
   );

@@ -5,6 +5,7 @@ import { ActivityIndicator, Animated, StyleSheet, View } from 'react-native';
 import type { Payment } from '@/api/generated/types.gen';
 import { Amount, Header, Icon, Stack, Text } from '@/components/ui';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { brandColors, spacing } from '@/theme';
 import { formatMoney } from '@/utils/money';
@@ -25,7 +26,10 @@ const MARKS = {
   unopened: { icon: 'alert', color: 'onGold', backgroundColor: brandColors.gold },
 } as const;
 
-function OutcomeMark({ state }: { state: keyof typeof MARKS }): ReactElement {
+const MARK_SIZE = 76;
+const SMALL_MARK_SIZE = 48;
+
+function OutcomeMark({ state, size }: { state: keyof typeof MARKS; size: number }): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [scale] = useState(() => new Animated.Value(0.6));
   const { icon, color, backgroundColor } = MARKS[state];
@@ -39,8 +43,10 @@ function OutcomeMark({ state }: { state: keyof typeof MARKS }): ReactElement {
   // Not undefined: React Native throws in development when a transform changes to that.
   const transform = [{ scale: isMotionReduced ? 1 : scale }];
   return (
-    <Animated.View style={[styles.mark, { backgroundColor, transform }]}>
-      <Icon name={icon} size={40} color={color} />
+    <Animated.View
+      style={[styles.circle, { width: size, height: size, backgroundColor, transform }]}
+    >
+      <Icon name={icon} size={size / 2} color={color} />
     </Animated.View>
   );
 }
@@ -48,6 +54,8 @@ function OutcomeMark({ state }: { state: keyof typeof MARKS }): ReactElement {
 export function ResultHeader({ payment }: { payment: Payment }): ReactElement {
   const { t } = useTranslation();
   const state = getResultState(payment);
+  const markSize = useIsSmallScreen() ? SMALL_MARK_SIZE : MARK_SIZE;
+  const haloSize = markSize * 1.25;
   const title = t(`pay.result.${state}.title`);
   const amount = payment.capturedAmount ?? payment.amount;
   useAnnouncement(joinDetails(title, formatMoney(t, amount)));
@@ -55,11 +63,11 @@ export function ResultHeader({ payment }: { payment: Payment }): ReactElement {
   return (
     <Header>
       <Stack gap="xs" align="center" style={styles.content}>
-        <View style={styles.halo}>
+        <View style={[styles.circle, styles.halo, { width: haloSize, height: haloSize }]}>
           {state === 'waiting' ? (
             <ActivityIndicator size="large" color={brandColors.gold} />
           ) : (
-            <OutcomeMark key={state} state={state} />
+            <OutcomeMark key={state} state={state} size={markSize} />
           )}
         </View>
         <Text role="heading" variant="heading" color="onBrand" align="center">
@@ -73,14 +81,6 @@ export function ResultHeader({ payment }: { payment: Payment }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xs },
-  halo: {
-    width: 96,
-    height: 96,
-    marginBottom: spacing.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 48,
-    backgroundColor: brandColors.raised,
-  },
-  mark: { width: 76, height: 76, alignItems: 'center', justifyContent: 'center', borderRadius: 38 },
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: MARK_SIZE },
+  halo: { marginBottom: spacing.sm, backgroundColor: brandColors.raised },
 });

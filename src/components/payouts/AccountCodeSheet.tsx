@@ -6,7 +6,6 @@ import { Button, Sheet } from '@/components/ui';
 import { useCodeEntry } from '@/hooks/auth/useCodeEntry';
 import { useChangePayoutAccount } from '@/hooks/payouts/usePayoutAccount';
 import type { PayoutAccountValues } from '@/utils/payoutAccountSchema';
-import { joinDetails } from '@/utils/text';
 
 interface AccountCodeSheetProps {
   /** The member's own number, to which a code was just sent. */
@@ -33,7 +32,7 @@ export function AccountCodeSheet({
       isVisible
       onClose={onClose}
       title={t('payouts.account.codeTitle')}
-      subtitle={joinDetails(account.providerName, account.accountNumber, account.holderName)}
+      subtitle={[account.providerName, account.accountNumber, account.holderName].join('\n')}
       footer={
         <Button
           label={t('payouts.account.save')}

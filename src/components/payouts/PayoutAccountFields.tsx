@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { PayoutAccountKind } from '@/api/generated/types.gen';
 import { Chip, ChipRow, SegmentedControl, TextField } from '@/components/ui';
-import type { PayoutAccountValues } from '@/utils/payoutAccountSchema';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { PAYOUT_ACCOUNT_LIMITS, type PayoutAccountValues } from '@/utils/payoutAccountSchema';
 
 const KINDS = ['wallet', 'bank'] as const;
 const SUGGESTED_PROVIDERS = {
@@ -42,6 +43,7 @@ export function PayoutAccountFields({ form }: PayoutAccountFieldsProps): ReactEl
         form={form}
         name="providerName"
         label={t(`payouts.account.providerLabels.${kind}`)}
+        placeholder={t('payouts.account.providerPlaceholder')}
         autoCapitalize="words"
       />
       <ChipRow>
@@ -60,6 +62,7 @@ export function PayoutAccountFields({ form }: PayoutAccountFieldsProps): ReactEl
         form={form}
         name="accountNumber"
         label={t(`payouts.account.numberLabels.${kind}`)}
+        placeholder={t(`payouts.account.numberPlaceholders.${kind}`)}
         inputMode={kind === 'wallet' ? 'tel' : 'numeric'}
       />
       <AccountField
@@ -78,9 +81,10 @@ type AccountFieldProps = PayoutAccountFieldsProps &
   ComponentProps<typeof TextField> & { name: Exclude<keyof PayoutAccountValues, 'kind'> };
 
 function AccountField({ form, name, ...textFieldProps }: AccountFieldProps): ReactElement {
+  const getErrorMessage = useErrorMessage();
   const {
     field: { ref, value, onChange, onBlur },
-    fieldState,
+    fieldState: { error },
   } = useController({ control: form.control, name });
   return (
     <TextField
@@ -90,7 +94,7 @@ function AccountField({ form, name, ...textFieldProps }: AccountFieldProps): Rea
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={fieldState.error?.message}
+      error={error && getErrorMessage({ code: error.message, parameters: PAYOUT_ACCOUNT_LIMITS })}
     />
   );
 }

@@ -71,14 +71,16 @@ export function PayoutDetails({ payout }: { payout: PayoutDetail }): ReactElemen
       {roundId && (
         <Button
           label={t('payouts.viewDraw')}
-          variant="text"
+          icon="trophy-outline"
+          variant="tinted"
           onPress={() => navigation.navigate('Draw', { roundId }, { pop: true })}
         />
       )}
       {paymentId && (
         <Button
           label={t('payouts.viewPayment')}
-          variant="text"
+          icon="wallet-outline"
+          variant="tinted"
           onPress={() => navigation.navigate('PaymentResult', { paymentId }, { pop: true })}
         />
       )}

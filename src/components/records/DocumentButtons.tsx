@@ -8,6 +8,7 @@ import {
   type DocumentSource,
   useDocumentActions,
 } from '@/hooks/records/useDocumentActions';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { spacing } from '@/theme';
 
 interface DocumentButtonsProps {
@@ -24,6 +25,7 @@ export function DocumentButtons({
 }: DocumentButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { runAction, pendingAction } = useDocumentActions(source);
+  const isSmallScreen = useIsSmallScreen();
 
   function renderButton(
     action: DocumentAction,
@@ -36,6 +38,7 @@ export function DocumentButtons({
         label={label}
         icon={icon}
         variant={variant}
+        isCompact={isSmallScreen && variant === 'tinted'}
         isLoading={pendingAction === action}
         isDisabled={isDisabled}
         onPress={() => runAction(action)}

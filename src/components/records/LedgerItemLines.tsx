@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import type { LedgerItem } from '@/api/generated/types.gen';
 import { Amount, Row, Stack, Text } from '@/components/ui';
+import { useIsSmallScreen } from '@/hooks/useIsSmallScreen';
 import { spacing } from '@/theme';
-import { describeRound } from '@/utils/describeRound';
+import { describeGroupRound, describeRound } from '@/utils/describeRound';
 
 const MAXIMUM_LINE_COUNT = 4;
 const TILE_SIZE = 40;
@@ -13,6 +14,7 @@ const TILE_SIZE = 40;
 /** The first lines of a payment or a deduction. Its receipt has them all. */
 export function LedgerItemLines({ item }: { item: LedgerItem }): ReactElement {
   const { t } = useTranslation();
+  const isSmallScreen = useIsSmallScreen();
   const { lines, refundAmount } = item;
   const hasSeveralGroups = lines.some((line) => line.groupId !== lines[0]?.groupId);
   const visibleLines =
@@ -20,12 +22,11 @@ export function LedgerItemLines({ item }: { item: LedgerItem }): ReactElement {
   const hiddenLineCount = lines.length - visibleLines.length;
 
   return (
-    <Stack gap="none" style={styles.lines}>
+    <Stack gap="none" style={[styles.lines, !isSmallScreen && styles.indented]}>
       {visibleLines.map((line) => (
         <Line
           key={`${line.groupId}/${line.roundNumber}`}
-          label={hasSeveralGroups ? line.groupName : describeRound(t, line)}
-          detail={hasSeveralGroups ? t('common.roundNumber', { number: line.roundNumber }) : null}
+          label={hasSeveralGroups ? describeGroupRound(t, line) : describeRound(t, line)}
           amount={line.amount}
         />
       ))}
@@ -35,31 +36,20 @@ export function LedgerItemLines({ item }: { item: LedgerItem }): ReactElement {
   );
 }
 
-interface LineProps {
-  label: string;
-  /** Stays whole when a long `label` is shortened. */
-  detail?: string | null;
-  amount?: number;
-}
-
-function Line({ label, detail, amount }: LineProps): ReactElement {
+function Line({ label, amount }: { label: string; amount?: number }): ReactElement {
   return (
-    <Row gap="sm">
-      <Row gap="none" isFlexible>
-        <Text variant="caption" color="muted" numberOfLines={1} style={styles.label}>
+    <Row gap="sm" align="flex-start">
+      <Stack isFlexible>
+        <Text variant="caption" color="muted">
           {label}
         </Text>
-        {detail ? (
-          <Text variant="caption" color="muted" style={styles.detail}>{` · ${detail}`}</Text>
-        ) : null}
-      </Row>
+      </Stack>
       {amount ? <Amount santim={amount} isUnitHidden variant="caption" color="muted" /> : null}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  lines: { marginTop: -spacing.sm, marginBottom: spacing.md, marginLeft: TILE_SIZE + spacing.md },
-  label: { flexShrink: 1 },
-  detail: { flexShrink: 0 },
+  lines: { marginTop: -spacing.sm, marginBottom: spacing.md },
+  indented: { marginLeft: TILE_SIZE + spacing.md },
 });

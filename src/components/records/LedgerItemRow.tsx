@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { LedgerItem } from '@/api/generated/types.gen';
-import { Badge, type IconName, ListRow, Text, Tile, Touchable } from '@/components/ui';
-import type { Tone } from '@/theme';
+import { Badge, type IconName, ListRow, Row, Text, Tile, Touchable } from '@/components/ui';
+import { spacing, type Tone } from '@/theme';
 import { formatTime } from '@/utils/dates';
 import { formatAmount } from '@/utils/money';
 import { AMOUNT_SIGNS } from '@/utils/records/ledger';
@@ -70,21 +70,27 @@ export const LedgerItemRow = memo(function LedgerItemRow({
             : item.receiptNumber?.replace('-', UNBREAKABLE_HYPHEN),
         )}
         trailing={
-          <>
-            <Text
-              variant={isUnsuccessful ? 'body' : 'label'}
-              color={sign === '+' ? 'accent' : isConfirmed ? 'default' : 'muted'}
-              style={isUnsuccessful && styles.struckOut}
-            >
-              {sign + formatAmount(item.amount)}
-            </Text>
-            {status === 'pending' && <Badge label={t('ledger.pending')} tone="gold" />}
-          </>
+          <Text
+            variant={isUnsuccessful ? 'body' : 'label'}
+            color={sign === '+' ? 'accent' : isConfirmed ? 'default' : 'muted'}
+            style={isUnsuccessful && styles.struckOut}
+          >
+            {sign + formatAmount(item.amount)}
+          </Text>
         }
-      />
+      >
+        {status === 'pending' && (
+          <Row style={styles.badge}>
+            <Badge label={t('ledger.pending')} tone="gold" />
+          </Row>
+        )}
+      </ListRow>
       {isItemized && <LedgerItemLines item={item} />}
     </Touchable>
   );
 });
 
-const styles = StyleSheet.create({ struckOut: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  badge: { marginTop: spacing.xs },
+  struckOut: { textDecorationLine: 'line-through' },
+});

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, PickerField, Row, Stack } from '@/components/ui';
 import { useAdapters } from '@/platform/AdaptersContext';
@@ -51,12 +52,13 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactEleme
     <Stack>
       <Row gap="sm" isWrapping>
         {PERIOD_PRESETS.map((preset) => (
-          <Chip
-            key={preset}
-            label={t(`ledger.periods.${preset}`)}
-            isSelected={value === preset}
-            onPress={() => onChange(preset)}
-          />
+          <View key={preset} style={styles.preset}>
+            <Chip
+              label={t(`ledger.periods.${preset}`)}
+              isSelected={value === preset}
+              onPress={() => onChange(preset)}
+            />
+          </View>
         ))}
       </Row>
       {renderField('from', t('ledger.firstDay'))}
@@ -64,3 +66,6 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactEleme
     </Stack>
   );
 }
+
+// Two presets share each line.
+const styles = StyleSheet.create({ preset: { flexGrow: 1, minWidth: '42%' } });

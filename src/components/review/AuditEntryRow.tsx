@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { AuditAction, AuditEntry } from '@/api/generated/types.gen';
-import { type IconName, ListRow, Text, Tile } from '@/components/ui';
-import type { Tone } from '@/theme';
+import { Card, type IconName, ListRow, Text, Tile } from '@/components/ui';
+import { spacing, type Tone } from '@/theme';
 import { formatTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { formatMemberName, joinDetails } from '@/utils/text';
@@ -33,12 +34,15 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
     <ListRow
       leading={<Tile {...ACTION_STYLES[entry.action]} />}
       title={t(`reviewQueue.auditLog.actions.${entry.action}`)}
-      subtitle={joinDetails(transfer, entry.groupName ?? t('payouts.kinds.refund'))}
+      subtitle={entry.groupName ?? t('payouts.kinds.refund')}
     >
+      {transfer && <Text variant="caption">{transfer}</Text>}
       {entry.note && (
-        <Text variant="caption" selectable>
-          {entry.note}
-        </Text>
+        <Card variant="subtle" style={styles.note}>
+          <Text variant="caption" selectable>
+            {entry.note}
+          </Text>
+        </Card>
       )}
       <Text variant="caption" color="muted">
         {joinDetails(
@@ -49,3 +53,7 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { marginVertical: spacing.xs, paddingVertical: spacing.sm },
+});

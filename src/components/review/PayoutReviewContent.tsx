@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PayoutReview } from '@/api/generated/types.gen';
 import { Banner, Card, CheckboxRow, KeyValueRow, ListCard, Text, TextField } from '@/components/ui';
 import type { PayoutReviewForm } from '@/hooks/review/usePayoutReviewForm';
-import { formatDateTime, formatRecentTime } from '@/utils/dates';
+import { formatRecentTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
 import { TransferFields } from './TransferFields';
@@ -54,7 +54,12 @@ export function PayoutReviewContent({ payout, form }: PayoutReviewContentProps):
       );
     default: {
       const banners = {
-        held: { tone: 'gold', title: t('payouts.stages.held'), message: payout.holdReason ?? '' },
+        held: {
+          tone: 'gold',
+          icon: 'pause-circle',
+          title: t('payouts.stages.held'),
+          message: payout.holdReason ?? '',
+        },
         own: { message: t('errors.own_payout') },
         claimedByOther: { message: t('reviewQueue.claimedByOther') },
         settleZero: { message: t('reviewQueue.zeroHint') },
@@ -130,7 +135,7 @@ function PayoutFigures({ payout }: { payout: PayoutReview }): ReactElement {
       )}
       <KeyValueRow
         label={t('reviewQueue.waitingSince')}
-        value={formatDateTime(t, payout.createdAt)}
+        value={formatRecentTime(t, payout.createdAt)}
       />
     </Card>
   );

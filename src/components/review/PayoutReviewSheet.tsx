@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListSkeleton, QueryView, Sheet } from '@/components/ui';
+import { KeyValueSkeleton, QueryView, Sheet } from '@/components/ui';
 import { usePayoutReview } from '@/hooks/review/usePayoutReview';
 import { usePayoutReviewForm } from '@/hooks/review/usePayoutReviewForm';
 import { formatPayoutSource } from '@/utils/payouts';
@@ -38,7 +38,7 @@ export function PayoutReviewSheet({
         )
       }
     >
-      <QueryView isInline query={reviewQuery} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryView isInline query={reviewQuery} skeleton={<KeyValueSkeleton rowCount={4} />}>
         {(loadedPayout) => <PayoutReviewContent payout={loadedPayout} form={form} />}
       </QueryView>
     </Sheet>

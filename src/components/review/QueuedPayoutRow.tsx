@@ -42,7 +42,9 @@ function QueueBadge({ payout }: { payout: QueuedPayout }): ReactElement | null {
 
   if (payout.userId === userId) return <Badge tone="neutral" label={t('reviewQueue.own')} />;
   if (payout.isClaimedByMe) return <Badge tone="gold" label={t('reviewQueue.claimedByMe')} />;
-  if (stage !== 'pending') return <PayoutStageBadge stage={stage} />;
+  if (stage === 'sent')
+    return <Badge tone="info" icon="paper-plane" label={t('reviewQueue.stages.sent')} />;
+  if (stage === 'held') return <PayoutStageBadge stage={stage} />;
   if (payout.failureReason) return <Badge tone="danger" label={t('reviewQueue.failedBefore')} />;
   return null;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PayoutAccount, PayoutReview } from '@/api/generated/types.gen';
@@ -8,7 +8,8 @@ import {
   Card,
   CopyButton,
   IconButton,
-  KeyValueRow,
+  Row,
+  Stack,
   Text,
   TextField,
 } from '@/components/ui';
@@ -84,25 +85,43 @@ function DestinationCard({ account, amount }: DestinationCardProps): ReactElemen
   const plainAmount = formatAmount(amount).replaceAll(',', '');
   return (
     <Card>
-      <KeyValueRow
+      <TransferValue
         label={t('reviewQueue.provider')}
         value={account.providerName ?? t('payouts.account.kinds.wallet')}
       />
-      <KeyValueRow
+      <TransferValue
         label={t(`payouts.account.numberLabels.${account.kind}`)}
         value={accountNumber}
-        trailing={<CopyButton value={accountNumber} label={t('reviewQueue.copyNumber')} />}
-      />
-      <KeyValueRow
-        label={t('reviewQueue.holder')}
-        value={account.holderName}
-        trailing={<CopyButton value={account.holderName} label={t('reviewQueue.copyHolder')} />}
-      />
-      <KeyValueRow
-        label={t('reviewQueue.amount')}
-        value={formatMoney(t, amount)}
-        trailing={<CopyButton value={plainAmount} label={t('reviewQueue.copyAmount')} />}
-      />
+      >
+        <CopyButton value={accountNumber} label={t('reviewQueue.copyNumber')} />
+      </TransferValue>
+      <TransferValue label={t('reviewQueue.holder')} value={account.holderName}>
+        <CopyButton value={account.holderName} label={t('reviewQueue.copyHolder')} />
+      </TransferValue>
+      <TransferValue label={t('reviewQueue.amount')} value={formatMoney(t, amount)}>
+        <CopyButton value={plainAmount} label={t('reviewQueue.copyAmount')} />
+      </TransferValue>
     </Card>
+  );
+}
+
+interface TransferValueProps {
+  label: string;
+  value: string;
+  children?: ReactNode;
+}
+
+/** The value has a line of its own, since a name or an account number can fill it. */
+function TransferValue({ label, value, children }: TransferValueProps): ReactElement {
+  return (
+    <Row gap="xs">
+      <Stack accessible gap="none" isFlexible>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+        <Text variant="label">{value}</Text>
+      </Stack>
+      {children}
+    </Row>
   );
 }

@@ -24,7 +24,7 @@ export const payouts: Translation<typeof english> = {
   breakdown: {
     title: 'ስሌቱ',
     pot: 'የእቁብ መጠን',
-    deduction: 'ጊዜው ያለፈበት መዋጮ፣ ዙር {{number}}',
+    deduction: 'ጊዜው ያለፈበት መዋጮ፣ ዙር\u00a0{{number}}',
     explanation: 'በዚህ እቁብ ጊዜው ያለፈበት መዋጮዎ ከእቁቡ ገንዘብ ተከፍሏል።',
   },
   destinationTitle: 'የመቀበያ ሂሳብ',
@@ -41,6 +41,8 @@ export const payouts: Translation<typeof english> = {
     changeTitle: 'ሌላ ሂሳብ ይጠቀሙ',
     changeHint: 'ለደህንነትዎ ሲባል ሂሳብ ከተቀየረ በኋላ ዝውውሮች ለ24 ሰዓት ይቆያሉ።',
     providerLabels: { wallet: 'የዋሌት አገልግሎት', bank: 'ባንክ' },
+    providerPlaceholder: 'ይጻፉ ወይም ከታች ይምረጡ',
+    numberPlaceholders: { wallet: '091 123 4567', bank: 'አሃዞች ብቻ' },
     numberLabels: { wallet: 'የዋሌቱ ስልክ ቁጥር', bank: 'የሂሳብ ቁጥር' },
     providers: {
       telebirr: 'ቴሌብር',

@@ -29,8 +29,8 @@ export const home = {
     isEmpty: 'Nothing is waiting',
     groupCount_one: '{{count}} group',
     groupCount_other: '{{count}} groups',
-    payoutCount_one: '{{count}} transfer',
-    payoutCount_other: '{{count}} transfers',
+    payoutCount_one: '{{count}}\u00a0transfer',
+    payoutCount_other: '{{count}}\u00a0transfers',
   },
   waitingGroups: {
     title_one: '{{count}} group is waiting to start',

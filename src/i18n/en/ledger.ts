@@ -36,7 +36,7 @@ export const ledger = {
   },
   statement: {
     title: 'Statement',
-    subtitle: 'A PDF of your payments and payouts',
+    subtitle: 'Your ledger as a PDF',
     period: 'Period',
     description:
       'The statement lists every confirmed payment and payout, with totals by group. Both days are included, in Addis Ababa time.',

@@ -4,6 +4,7 @@ export const pay = {
   filter: {
     title: 'Groups to pay',
     allGroups: 'All groups',
+    allGroupsShort: 'All groups',
     groupCount_one: '{{count}} group',
     groupCount_other: '{{count}} groups',
     dueNow: '{{amount}} due now',
@@ -11,14 +12,15 @@ export const pay = {
   },
   sections: { overdue: 'Overdue', today: 'Due today', upcoming: 'Upcoming' },
   selectAll: 'Select all',
-  daysLate_one: '{{count}} day late',
-  daysLate_other: '{{count}} days late',
+  // No-break spaces keep the phrase on one line.
+  daysLate_one: '{{count}}\u00a0day\u00a0late',
+  daysLate_other: '{{count}}\u00a0days\u00a0late',
   ofAmount: 'of {{amount}}',
   beingChecked: 'Payment being checked',
   nothingDueNow: 'Nothing is due now. You can pay ahead.',
   empty: {
     title: 'Nothing to pay',
-    message: 'Your dues appear here when your group starts.',
+    message: 'Dues appear here once a group that you have joined starts.',
     settledMessage: 'Every round of your groups is paid.',
     groupMessage: 'You owe nothing in this group.',
     showAll: 'Show all groups',
@@ -57,24 +59,28 @@ export const pay = {
     loadingTitle: 'Payment',
     waiting: {
       title: 'Waiting for confirmation',
-      message:
-        "Finish paying on the provider's page. This screen updates by itself, and we'll notify you if you leave.",
+      summary: "Pay on the provider's page",
+      message: "This screen updates by itself, and we'll notify you if you leave.",
     },
     confirmed: { title: 'Payment confirmed' },
     failed: {
       title: 'Payment failed',
-      message:
-        "The provider didn't complete this payment. Your dues are unchanged. If money did leave your account, it will be counted as soon as the provider confirms it.",
+      summary: 'Your dues are unchanged',
+      message: "The provider didn't complete this payment.",
     },
     expired: {
       title: 'Payment expired',
-      message:
-        "It wasn't completed within 30 minutes. Your dues are unchanged. If money did leave your account, it will be counted as soon as the provider confirms it.",
+      summary: 'Your dues are unchanged',
+      message: "The payment wasn't completed within 30 minutes.",
     },
     unopened: {
       title: "Payment couldn't start",
-      message:
-        "The payment provider isn't answering. No money was taken, so it is safe to try again.",
+      summary: 'No money was taken',
+      message: "The payment provider isn't answering. It is safe to try again.",
+    },
+    lateConfirmation: {
+      summary: 'Did money leave your account?',
+      message: 'It will be counted as soon as the provider confirms it.',
     },
     plannedSplit: 'Once confirmed, it pays',
     timeLeft: 'Time left to pay',
@@ -85,9 +91,11 @@ export const pay = {
     receipt: 'Receipt',
     date: 'Date',
     providerRef: 'Provider reference',
+    copyProviderRef: 'Copy the provider reference',
     refundTitle: '{{amount}} will be refunded',
     refundMessage: 'This is the part of your payment that was above your dues.',
     followRefund: 'Follow the refund',
-    amountDiffers: 'The provider collected {{captured}} instead of {{requested}}.',
+    amountDiffers:
+      'The provider collected {{captured}} instead of {{requested}}, so that is what was counted.',
   },
 } as const;

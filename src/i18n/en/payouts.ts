@@ -21,7 +21,7 @@ export const payouts = {
   breakdown: {
     title: 'How it adds up',
     pot: 'Pot',
-    deduction: 'Overdue dues, round {{number}}',
+    deduction: 'Overdue dues, round\u00a0{{number}}',
     explanation: 'Your overdue dues in this group were paid from the pot.',
   },
   destinationTitle: 'Payout account',
@@ -32,12 +32,14 @@ export const payouts = {
   viewPayment: 'See the payment',
   account: {
     title: 'Payout account',
-    subtitle: 'Where your payouts and refunds go',
+    subtitle: 'For your payouts and refunds',
     kinds: { wallet: 'Mobile wallet', bank: 'Bank account' },
     ownWallet: 'Wallet on your number',
     changeTitle: 'Use another account',
     changeHint: 'For your safety, transfers wait for 24 hours after a change.',
     providerLabels: { wallet: 'Wallet service', bank: 'Bank' },
+    providerPlaceholder: 'Type, or choose below',
+    numberPlaceholders: { wallet: '091 123 4567', bank: 'Digits only' },
     numberLabels: { wallet: 'Wallet phone number', bank: 'Account number' },
     providers: {
       telebirr: 'telebirr',

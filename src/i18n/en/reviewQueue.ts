@@ -49,7 +49,7 @@ export const reviewQueue = {
   },
   auditLog: {
     title: 'Audit log',
-    subtitle: 'Entries cannot be changed or removed',
+    subtitle: 'Every entry is permanent',
     emptyTitle: 'No entries yet',
     emptyMessage: 'Every approval, transfer and hold by a reviewer is recorded here.',
     reviewer: 'by {{name}}',

@@ -9,6 +9,7 @@ import {
   Banner,
   Button,
   Header,
+  KeyValueSkeleton,
   ListSkeleton,
   QueryView,
   Screen,
@@ -43,7 +44,7 @@ export function PaymentResultScreen({
     if (status === 'initiated' && checkoutUrl) {
       return (
         <>
-          {checkoutPage.hasFailed && (
+          {isOnline && checkoutPage.hasFailed && (
             <Banner tone="danger" message={t('pay.result.checkoutFailed')} />
           )}
           <Button
@@ -89,7 +90,16 @@ export function PaymentResultScreen({
         header={payment && <ResultHeader payment={payment} />}
         onRefresh={paymentQuery.refetch}
       >
-        <QueryView isInline query={paymentQuery} skeleton={<ListSkeleton rowCount={3} />}>
+        <QueryView
+          isInline
+          query={paymentQuery}
+          skeleton={
+            <>
+              <ListSkeleton rowCount={2} />
+              <KeyValueSkeleton />
+            </>
+          }
+        >
           {(loadedPayment) => <ResultDetails payment={loadedPayment} />}
         </QueryView>
       </ScrollBody>

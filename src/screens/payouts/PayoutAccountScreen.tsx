@@ -19,6 +19,8 @@ import {
   Screen,
   ScrollBody,
   SectionHeader,
+  Skeleton,
+  Stack,
   useToast,
 } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
@@ -27,7 +29,7 @@ import { usePayoutAccount } from '@/hooks/payouts/usePayoutAccount';
 import { useExitConfirmation } from '@/hooks/useExitConfirmation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { RootScreenProps } from '@/types/navigation';
-import { createPayoutAccountSchema, type PayoutAccountValues } from '@/utils/payoutAccountSchema';
+import { payoutAccountSchema, type PayoutAccountValues } from '@/utils/payoutAccountSchema';
 
 export function PayoutAccountScreen({
   navigation,
@@ -40,7 +42,7 @@ export function PayoutAccountScreen({
   const codeRequest = useRequestCode();
   const [newAccount, setNewAccount] = useState<PayoutAccountValues | null>(null);
   const form = useForm<PayoutAccountValues>({
-    resolver: zodResolver(createPayoutAccountSchema(t)),
+    resolver: zodResolver(payoutAccountSchema),
     defaultValues: {
       kind: 'wallet',
       providerName: '',
@@ -88,7 +90,7 @@ export function PayoutAccountScreen({
       }
       footer={footer}
     >
-      <QueryView query={accountQuery} skeleton={<ListSkeleton rowCount={1} />}>
+      <QueryView query={accountQuery} skeleton={<AccountSkeleton />}>
         {(account) => (
           // A new key scrolls back to the top, where the new account appears.
           <ScrollBody key={account.unblockAt} onRefresh={accountQuery.refetch}>
@@ -114,5 +116,21 @@ export function PayoutAccountScreen({
       )}
       <DiscardSheet exit={exit} />
     </Screen>
+  );
+}
+
+function AccountSkeleton(): ReactElement {
+  return (
+    <>
+      <ListSkeleton rowCount={1} />
+      <Skeleton width={180} height={24} />
+      <Skeleton height={44} />
+      {Array.from({ length: 3 }, (_, index) => (
+        <Stack key={index} gap="sm">
+          <Skeleton width={120} />
+          <Skeleton height={52} />
+        </Stack>
+      ))}
+    </>
   );
 }

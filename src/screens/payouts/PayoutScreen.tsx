@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { PayoutDetails } from '@/components/payouts/PayoutDetails';
 import { PayoutStageBadge } from '@/components/payouts/PayoutStageBadge';
+import { AmountHeadline, AmountHeadlineSkeleton } from '@/components/records/AmountHeadline';
 import {
-  Amount,
   Button,
   Header,
   ListSkeleton,
   QueryView,
-  Row,
   Screen,
   ScrollBody,
+  Skeleton,
 } from '@/components/ui';
 import { usePayout } from '@/hooks/payouts/usePayout';
 import type { RootScreenProps } from '@/types/navigation';
@@ -30,11 +30,13 @@ export function PayoutScreen({ navigation, route }: RootScreenProps<'Payout'>): 
       onBack={navigation.goBack}
     >
       {payout && (
-        <Row gap="sm" justify="space-between" isWrapping>
-          <Amount santim={payout.amount} variant="display" color="onBrand" />
-          <PayoutStageBadge stage={getPayoutStage(payout)} />
-        </Row>
+        <AmountHeadline
+          label={t(receiptId ? 'receipts.headlines.payout' : 'payouts.netAmount')}
+          amount={payout.amount}
+          badge={<PayoutStageBadge stage={getPayoutStage(payout)} />}
+        />
       )}
+      {payoutQuery.isLoading && <AmountHeadlineSkeleton />}
     </Header>
   );
 
@@ -51,7 +53,7 @@ export function PayoutScreen({ navigation, route }: RootScreenProps<'Payout'>): 
         )
       }
     >
-      <QueryView query={payoutQuery} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryView query={payoutQuery} skeleton={<PayoutSkeleton />}>
         {(loadedPayout) => (
           <ScrollBody onRefresh={payoutQuery.refetch}>
             <PayoutDetails payout={loadedPayout} />
@@ -59,5 +61,15 @@ export function PayoutScreen({ navigation, route }: RootScreenProps<'Payout'>): 
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+function PayoutSkeleton(): ReactElement {
+  return (
+    <>
+      <ListSkeleton rowCount={3} />
+      <Skeleton width={140} height={24} />
+      <ListSkeleton rowCount={1} />
+    </>
   );
 }

@@ -2,23 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AmountHeadline, AmountHeadlineSkeleton } from '@/components/records/AmountHeadline';
 import { DocumentActions } from '@/components/records/DocumentActions';
 import { ReceiptRowView } from '@/components/records/ReceiptRowView';
 import {
-  Amount,
   Badge,
   Banner,
   Card,
   Header,
   KeyValueRow,
+  KeyValueSkeleton,
   ListBody,
   ListSkeleton,
   QueryView,
-  Row,
   Screen,
   SectionHeader,
+  Skeleton,
   Stack,
-  Text,
 } from '@/components/ui';
 import { useReceipt } from '@/hooks/records/useReceipt';
 import { spacing } from '@/theme';
@@ -39,30 +39,21 @@ export function ReceiptScreen({ navigation, route }: RootScreenProps<'Receipt'>)
           subtitle={receiptQuery.data?.number}
           onBack={navigation.goBack}
         >
-          {description?.headline && <Headline {...description.headline} />}
+          {description?.headline && (
+            <AmountHeadline
+              {...description.headline}
+              badge={<Badge label={t('receipts.confirmed')} icon="checkmark-circle" />}
+            />
+          )}
+          {receiptQuery.isLoading && <AmountHeadlineSkeleton />}
         </Header>
       }
       footer={description && <DocumentActions receiptId={receiptId} isPrimary />}
     >
-      <QueryView query={receiptQuery} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryView query={receiptQuery} skeleton={<ReceiptSkeleton />}>
         {() => description && <ReceiptBody {...description} />}
       </QueryView>
     </Screen>
-  );
-}
-
-function Headline({ label, amount }: { label: string; amount: number }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Stack gap="none">
-      <Row justify="space-between">
-        <Text variant="caption" color="onBrandMuted">
-          {label}
-        </Text>
-        <Badge label={t('receipts.confirmed')} icon="checkmark-circle" tone="primary" />
-      </Row>
-      <Amount santim={amount} variant="display" color="onBrand" />
-    </Stack>
   );
 }
 
@@ -84,6 +75,16 @@ function ReceiptBody({ breakdown, fields, note }: ReceiptDescription): ReactElem
         </Stack>
       }
     />
+  );
+}
+
+function ReceiptSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton width={140} height={24} />
+      <ListSkeleton rowCount={2} />
+      <KeyValueSkeleton />
+    </>
   );
 }
 
