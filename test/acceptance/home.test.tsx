@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createConfirmedPayment, createMemberWithDues, THREE_GROUPS } from '../support/dues';
+import {
+  createConfirmedPayment,
+  createMemberWithDues,
+  GROUPS_OVER_DUE_LIMIT,
+  THREE_GROUPS,
+} from '../support/dues';
 import { createOpenGroup } from '../support/groups';
 import { createMember, createReviewer } from '../support/members';
 import { renderApp, restartApp, setUpDevServer } from '../support/renderApp';
@@ -31,6 +36,14 @@ it('shows what is due now across groups', async () => {
   expect(screen.getByText('1 overdue')).toBeOnTheScreen();
   expect(screen.getByText('Round 1 · 3 days late')).toBeOnTheScreen();
   expect(screen.getByText('Round 1 · 2 shares · Today')).toBeOnTheScreen();
+});
+
+it('names the remainder when more is due now than one payment covers', async () => {
+  await renderApp(server, { member: await createMemberWithDues(server, GROUPS_OVER_DUE_LIMIT) });
+  await pressButton('Pay all at once');
+
+  expect(await screen.findByText(/You can pay the other 580 birr right after/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pay 20,000 birr' })).toBeEnabled();
 });
 
 it("counts down to today's draw", async () => {

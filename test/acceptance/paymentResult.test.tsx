@@ -109,6 +109,16 @@ it('shows the refund of a payment whose dues were paid meanwhile', async () => {
   expect(await screen.findByText('500 birr will be refunded')).toBeOnTheScreen();
 });
 
+it('says that the provider collected another amount than was requested', async () => {
+  const device = await renderApp(server, { member: await createMemberWithDues(server) });
+  await server.confirmPayment(await payAllAtOnce(device), 65_000);
+
+  expect(
+    await screen.findByText(/^The provider collected 650 birr instead of 800 birr/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('150 left')).toBeOnTheScreen();
+});
+
 it('resumes at the result after the app is killed during checkout', async () => {
   const device = await renderApp(server, { member: await createMemberWithDues(server) });
   const providerRef = await payAllAtOnce(device);

@@ -17,6 +17,10 @@ test('cold start without the server', async ({ page, server, openApp, capture })
   await capture('draw');
   await page.getByRole('button', { name: 'Back' }).click();
 
+  await page.getByRole('button', { name: /^Notifications/ }).click();
+  await capture('notifications');
+  await page.getByRole('button', { name: 'Back' }).click();
+
   for (const name of ['Pay', 'Ledger', 'Settings', 'Groups']) {
     await page.getByRole('tab', { name }).click();
     await capture(name.toLowerCase());

@@ -10,11 +10,8 @@ import {
   THREE_GROUPS,
 } from '../support/dues';
 import { createMember } from '../support/members';
+import { clickButton, clickTab, failRequests, holdRequests } from '../support/pageActions';
 import { test } from '../support/screenshots';
-
-async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name, exact: true }).click();
-}
 
 /** Presses the pay button and returns the provider reference of the checkout that opens. */
 async function startCheckout(context: BrowserContext, page: Page, name: string): Promise<string> {
@@ -30,7 +27,7 @@ async function startCheckout(context: BrowserContext, page: Page, name: string):
 test('split payment', async ({ context, page, server, openApp, capture }) => {
   await openApp({ member: await createMemberWithDues(server, THREE_GROUPS) });
   await page.getByText('Next dues').waitFor();
-  await openTab(page, 'Pay');
+  await clickTab(page, 'Pay');
   await page.getByRole('button', { name: 'Pay 1,000 birr' }).waitFor();
   await capture('choose');
 
@@ -39,7 +36,7 @@ test('split payment', async ({ context, page, server, openApp, capture }) => {
   await capture('group-filter');
   await page.getByRole('button', { name: 'Close' }).click();
 
-  await openTab(page, 'Enter amount');
+  await clickTab(page, 'Enter amount');
   await capture('amount-empty');
   await page.getByLabel('Amount to pay').fill('50');
   await page.getByText('Enter at least').waitFor();
@@ -57,7 +54,7 @@ test('split payment', async ({ context, page, server, openApp, capture }) => {
 
 test('unpaid outcomes', async ({ context, page, server, openApp, capture }) => {
   await openApp({ member: await createMemberWithDues(server) });
-  await openTab(page, 'Pay');
+  await clickTab(page, 'Pay');
   await server.failPayment(await startCheckout(context, page, 'Pay 800 birr'));
   await page.getByText('Payment failed').waitFor();
   await capture('failed');
@@ -79,7 +76,7 @@ test('overlapping payments', async ({ context, page, server, openApp, capture })
   const member = await createMemberWithDues(server);
   const firstPayment = await createPendingPayment(member, { amount: 50_000 });
   await openApp({ member });
-  await openTab(page, 'Pay');
+  await clickTab(page, 'Pay');
   await page.getByRole('checkbox', { name: /2 days late/ }).click();
   await page.getByRole('button', { name: 'Pay 800 birr' }).waitFor();
   await capture('being-checked');
@@ -99,23 +96,87 @@ test('offline', async ({ context, page, server, openApp, capture }) => {
   const member = await createMemberWithDues(server, THREE_GROUPS);
   await createConfirmedPayment(server, member, { amount: 30_000 });
   await openApp({ member });
-  await openTab(page, 'Pay');
+  await clickTab(page, 'Pay');
   await page.getByRole('button', { name: 'Pay 700 birr' }).waitFor();
   await context.setOffline(true);
   await capture('offline');
+
+  await clickTab(page, 'Enter amount');
+  await page.getByLabel('Amount to pay').fill('300');
+  await capture('amount-offline');
+});
+
+test('a differing captured amount', async ({ context, page, server, openApp, capture }) => {
+  await openApp({ member: await createMemberWithDues(server) });
+  await clickTab(page, 'Pay');
+  await server.confirmPayment(await startCheckout(context, page, 'Pay 800 birr'), 65_000);
+  await page.getByText('The provider collected 650 birr').waitFor();
+  await capture('amount-differs');
+});
+
+test('a checkout that cannot open', async ({ context, page, server, openApp, capture }) => {
+  await openApp({ member: await createMemberWithDues(server) });
+  await clickTab(page, 'Pay');
+  await page.evaluate(() => {
+    window.open = () => {
+      throw new Error('No activity handles the URL.');
+    };
+  });
+  await clickButton(page, 'Pay 800 birr');
+  await page.getByText("The payment page couldn't be opened").waitFor();
+  await capture('checkout-failed');
+  await context.setOffline(true);
+  await capture('waiting-offline');
+});
+
+test('a result that fails to load', async ({ page, server, openApp, capture }) => {
+  const member = await createMemberWithDues(server);
+  const { id } = await createPendingPayment(member, { amount: 50_000 });
+  const failPayment = await holdRequests(page, `${server.baseUrl}/payments/${id}`);
+  await openApp({ member });
+  await clickButton(page, 'Resume payment');
+  await capture('result-loading');
+  failPayment();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('result-error');
+});
+
+test('a preview that fails', async ({ page, server, openApp, capture }) => {
+  await failRequests(page, '**/payments/preview');
+  await openApp({ member: await createMemberWithDues(server) });
+  await clickTab(page, 'Pay');
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await capture('preview-error');
+});
+
+test('nothing due now', async ({ page, server, openApp, capture }) => {
+  const member = await createMemberWithDues(server);
+  await createConfirmedPayment(server, member, { isDueNow: true });
+  await openApp({ member });
+  await clickTab(page, 'Pay');
+  await page.getByText('You can pay ahead').waitFor();
+  await capture('paid-up');
+
+  await clickButton(page, 'All groups');
+  await page.getByRole('checkbox', { name: /Office Equb.*due now/ }).click();
+  await clickButton(page, 'Apply');
+  await page.getByRole('button', { name: 'Pay 300 birr' }).waitFor();
+  await capture('one-group');
+
+  await createConfirmedPayment(server, member, {
+    amount: 30_000,
+    groupIds: [member.groups[1]!.id],
+  });
+  await page.getByText('You owe nothing in this group').waitFor();
+  await capture('settled-group');
 });
 
 test('loading, failure and nothing to pay', async ({ page, server, openApp, capture }) => {
-  await page.route('**/dues?*', () => {});
+  const failDues = await holdRequests(page, '**/dues?*');
   await openApp({ member: await createMember(server) });
-  await openTab(page, 'Pay');
+  await clickTab(page, 'Pay');
   await capture('loading');
-
-  await page.route('**/dues?*', (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
-  );
-  await page.reload();
-  await openTab(page, 'Pay');
+  failDues();
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('error');
 
@@ -127,11 +188,11 @@ test('loading, failure and nothing to pay', async ({ page, server, openApp, capt
 
 test('longest names and largest amounts', async ({ context, page, server, openApp, capture }) => {
   await openApp({ member: await createMemberWithDues(server, LARGEST_GROUPS) });
-  await openTab(page, 'Pay');
+  await clickTab(page, 'Pay');
   await page.getByRole('button', { name: 'Pay 198,000,000 birr' }).waitFor();
   await capture('largest-choose');
 
-  await openTab(page, 'Enter amount');
+  await clickTab(page, 'Enter amount');
   await page.getByLabel('Amount to pay').fill('123,456,789.50');
   await page.getByRole('button', { name: 'Pay 123,456,789.50 birr' }).waitFor();
   await capture('largest-amount');
@@ -150,7 +211,12 @@ test('over 3,000 dues', async ({ page, server, openApp, capture }) => {
     daysUntilDue: -1,
   }));
   await openApp({ member: await createMemberWithDues(server, groups) });
-  await openTab(page, 'Pay');
+  await clickTab(page, 'Pay');
   await page.getByRole('button', { name: /^Pay [\d,]+ birr/ }).waitFor();
   await capture('many-dues');
+
+  await clickTab(page, 'Enter amount');
+  await page.getByLabel('Amount to pay').fill('10,000');
+  await page.getByRole('button', { name: /^Show more/ }).waitFor();
+  await capture('many-lines-end', { isScrolledToEnd: true });
 });

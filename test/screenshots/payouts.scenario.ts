@@ -9,6 +9,7 @@ import {
   createPendingPayment,
 } from '../support/dues';
 import { createMember, createReviewer } from '../support/members';
+import { clickButton, holdRequests } from '../support/pageActions';
 import {
   claimPayoutAs,
   confirmPayoutAs,
@@ -77,13 +78,10 @@ test('a payout of 0, offline', async ({ page, context, server, openApp, capture 
 test('a payout that fails to load', async ({ page, server, openApp, capture }) => {
   const payout = await createWonPayout(server, await createMember(server));
   await openApp({ member: await createMember(server) });
-  await page.route('**/payouts/*', () => {});
+  const failPayout = await holdRequests(page, '**/payouts/*');
   await openPayout(page, payout);
   await capture('loading');
-
-  await page.unrouteAll();
-  await page.reload();
-  await openPayout(page, payout);
+  failPayout();
   await page.getByText("This couldn't be loaded").waitFor();
   await capture('error');
 });
@@ -103,13 +101,40 @@ test('a change of payout account', async ({ page, server, openApp, capture }) =>
 
   await page.getByRole('button', { name: 'Commercial Bank of Ethiopia' }).click();
   await page.getByLabel('Account number').fill('1000 2345 67890');
+  await clickButton(page, 'Back');
+  await page.getByText('Leave without saving?').waitFor();
+  await capture('account-discard');
+
+  await clickButton(page, 'Keep editing');
   await page.getByRole('button', { name: 'Confirm with a code' }).click();
   await page.getByLabel('6-digit code').waitFor();
   await capture('account-code');
 
-  await page.getByLabel('6-digit code').fill(await server.getLastCode(winner.phone));
+  const code = await server.getLastCode(winner.phone);
+  await page.getByLabel('6-digit code').fill(code === '000000' ? '111111' : '000000');
+  await page.getByText("That code isn't right").waitFor();
+  await capture('account-code-refused');
+
+  await page.getByLabel('6-digit code').fill(code);
   await page.getByText('Payout account changed').waitFor();
   await capture('account-changed');
+
+  await clickButton(page, 'Back');
+  await page.getByText('Transfer to your account').waitFor();
+  await capture('blocked');
+});
+
+test('a payout account that fails to load', async ({ page, server, openApp, capture }) => {
+  const winner = await createMember(server);
+  const payout = await createWonPayout(server, winner);
+  const failAccount = await holdRequests(page, '**/me/payout-account');
+  await openApp({ member: winner });
+  await openPayout(page, payout);
+  await clickButton(page, /Wallet on your number/);
+  await capture('account-loading');
+  failAccount();
+  await page.getByText("This couldn't be loaded").waitFor();
+  await capture('account-error');
 });
 
 test('a refund', async ({ page, server, openApp, capture }) => {

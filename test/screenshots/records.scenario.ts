@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { createConfirmedPayment, createMemberWithDues, LARGEST_GROUPS } from '../support/dues';
+import {
+  createConfirmedPayment,
+  createMemberWithDues,
+  createPendingPayment,
+  LARGEST_GROUPS,
+} from '../support/dues';
 import { createMember } from '../support/members';
+import { failRequests, holdRequests } from '../support/pageActions';
 import { createWonPayout } from '../support/payouts';
 import {
   createMemberWithOverpayment,
@@ -43,7 +49,7 @@ test('ledger', async ({ page, openApp, capture }) => {
 });
 
 test('ledger states', async ({ page, context, openApp, capture }) => {
-  await page.route('**/ledger?*', () => {});
+  await holdRequests(page, '**/ledger?*');
   await openApp({ member: MEMBER_WITHOUT_GROUPS });
   await openLedger(page);
   await capture('ledger-loading');
@@ -53,9 +59,7 @@ test('ledger states', async ({ page, context, openApp, capture }) => {
   await capture('statement-not-cached');
   await context.setOffline(false);
 
-  await page.route('**/ledger?*', (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
-  );
+  await failRequests(page, '**/ledger?*');
   await page.reload();
   await openLedger(page);
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({ timeout: 15_000 });
@@ -71,6 +75,9 @@ test('statement', async ({ page, context, openApp, capture }) => {
   await openLedger(page);
   await pressButton(page, 'Statement');
   await capture('statement');
+  await pressButton(page, 'Download');
+  await page.getByText(/^Saved /).waitFor();
+  await capture('statement-saved');
 
   await context.setOffline(true);
   await capture('statement-offline');
@@ -84,9 +91,12 @@ test.describe('receipts', () => {
   test('payment receipt', async ({ page, context, server, openApp, capture }) => {
     await openApp({ member: await createMemberWithPayment(server) });
     await openLedger(page);
-    await page.route('**/receipts/*', () => {});
+    const failReceipt = await holdRequests(page, '**/receipts/*');
     await pressButton(page, /Payment to 2 groups/);
     await capture('receipt-loading');
+    failReceipt();
+    await page.getByRole('button', { name: 'Retry' }).waitFor();
+    await capture('receipt-error');
     await context.setOffline(true);
     await capture('receipt-not-cached');
 
@@ -119,6 +129,21 @@ test.describe('receipts', () => {
     await capture('ledger-with-refund');
     await pressButton(page, /^.?Refund/);
     await capture('receipt-refund');
+
+    await pressButton(page, 'Back');
+    await pressButton(page, /Paid above your dues/);
+    await capture('receipt-overpayment');
+  });
+
+  test('unconfirmed items', async ({ page, server, openApp, capture }) => {
+    const member = await createMemberWithDues(server);
+    await createPendingPayment(member, { amount: 50_000 });
+    await server.advanceClock({ minutes: 31 });
+    await server.failPayment((await createPendingPayment(member, { amount: 80_000 })).providerRef);
+    await openApp({ member });
+    await openLedger(page);
+    await page.getByText('Payment expired').waitFor();
+    await capture('ledger-unconfirmed');
   });
 
   test('largest values', async ({ page, server, openApp, capture }) => {

@@ -37,6 +37,15 @@ export const LARGEST_GROUPS: IndebtedGroup[] = [
   daysUntilDue: index - 1,
 }));
 
+/** 21 groups × 2 rounds × 49 dues of 10 birr are due now: 58 more than one payment covers. */
+export const GROUPS_OVER_DUE_LIMIT: IndebtedGroup[] = Array.from({ length: 21 }, (_, index) => ({
+  name: `Daily equb ${index + 1}`,
+  cycle: 'daily',
+  shareAmount: 1000,
+  organizerShareCount: 49,
+  daysUntilDue: -1,
+}));
+
 /** Starts `groups` with a new member as organizer, and moves the clock to 15:00 on the given day. */
 export async function createMemberWithDues(
   server: DevServer,
