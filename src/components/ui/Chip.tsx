@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { createStyles, MIN_TARGET_SIZE, radius, spacing } from '@/theme';
+import { createStyles, MAX_CHROME_FONT_SCALE, MIN_TARGET_SIZE, radius, spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -25,7 +25,13 @@ export function Chip({ label, onPress, isSelected = false, icon }: ChipProps): R
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -51,7 +57,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 const useStyles = createStyles(({ colors, tones }) => ({
   chip: {
     minHeight: MIN_TARGET_SIZE,
-    maxWidth: 288,
+    maxWidth: 272,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -24,7 +24,7 @@ export function KeyValueRow({
 }: KeyValueRowProps): ReactElement {
   return (
     <Row gap="xs">
-      <Row accessible gap="none" isFlexible isWrapping justify="flex-end" style={styles.pair}>
+      <Row accessible gap="none" isFlexible isWrapping justify="flex-end">
         <Text
           variant="caption"
           color="muted"
@@ -42,8 +42,7 @@ export function KeyValueRow({
 }
 
 const styles = StyleSheet.create({
-  pair: { columnGap: spacing.md },
-  label: { flexGrow: 1, flexShrink: 1, fontSize: 14 },
+  label: { flexGrow: 1, flexShrink: 1, marginRight: spacing.md, fontSize: 14 },
   // The value moves to its own line when it would leave the label less than this width.
   longLabel: { flexBasis: 88 },
   value: { flexShrink: 1 },
