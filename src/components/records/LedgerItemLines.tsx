@@ -22,7 +22,7 @@ export function LedgerItemLines({ item }: { item: LedgerItem }): ReactElement {
   const hiddenLineCount = lines.length - visibleLines.length;
 
   return (
-    <Stack gap="none" style={[styles.lines, !isSmallScreen && styles.indented]}>
+    <Stack gap="xs" style={[styles.lines, !isSmallScreen && styles.indented]}>
       {visibleLines.map((line) => (
         <Line
           key={`${line.groupId}/${line.roundNumber}`}

@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip, PickerField, Row, Stack } from '@/components/ui';
 import { useAdapters } from '@/platform/AdaptersContext';
+import { spacing } from '@/theme';
 import { formatLongDate, getToday } from '@/utils/dates';
 import {
   type Period,
@@ -52,13 +53,13 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactEleme
     <Stack>
       <Row gap="sm" isWrapping>
         {PERIOD_PRESETS.map((preset) => (
-          <View key={preset} style={styles.preset}>
-            <Chip
-              label={t(`ledger.periods.${preset}`)}
-              isSelected={value === preset}
-              onPress={() => onChange(preset)}
-            />
-          </View>
+          <Chip
+            key={preset}
+            style={styles.preset}
+            label={t(`ledger.periods.${preset}`)}
+            isSelected={value === preset}
+            onPress={() => onChange(preset)}
+          />
         ))}
       </Row>
       {renderField('from', t('ledger.firstDay'))}
@@ -68,4 +69,6 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactEleme
 }
 
 // Two presets share each line.
-const styles = StyleSheet.create({ preset: { flexGrow: 1, minWidth: '42%' } });
+const styles = StyleSheet.create({
+  preset: { flexGrow: 1, flexBasis: '42%', paddingHorizontal: spacing.sm },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles, MAX_CHROME_FONT_SCALE, MIN_TARGET_SIZE, radius, spacing } from '@/theme';
 
@@ -12,9 +12,10 @@ interface ChipProps {
   onPress: () => void;
   isSelected?: boolean;
   icon?: IconName;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, onPress, isSelected = false, icon }: ChipProps): ReactElement {
+export function Chip({ label, onPress, isSelected = false, icon, style }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'onBrand' : 'default';
   return (
@@ -22,7 +23,7 @@ export function Chip({ label, onPress, isSelected = false, icon }: ChipProps): R
       aria-label={label}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text
