@@ -49,6 +49,8 @@ test('wizard', async ({ page, context, server, openApp, capture }) => {
   await context.setOffline(false);
   await clickButton(page, 'Create the group');
   await expect(page.getByText('Join code')).toBeVisible();
+  // A toast keeps the language in which it was shown.
+  await expect(page.getByText('The group is open')).toBeHidden();
   await capture('invite');
 });
 

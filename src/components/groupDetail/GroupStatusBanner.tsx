@@ -25,16 +25,17 @@ export function GroupStatusBanner({ group }: { group: Group }): ReactElement | n
     );
   }
   if (status === 'draft') {
+    const editAction = {
+      label: t('groupDetail.banners.makeChanges'),
+      onPress: () => navigation.navigate('GroupForm', { groupId: group.id }),
+    };
     return rejectReason ? (
       <Banner
         tone="gold"
         icon="chatbox-ellipses"
         title={t('groupDetail.banners.rejectedTitle')}
         message={rejectReason}
-        action={{
-          label: t('groupDetail.banners.makeChanges'),
-          onPress: () => navigation.navigate('GroupForm', { groupId: group.id }),
-        }}
+        action={group.isOrganizer ? editAction : undefined}
       />
     ) : (
       <Banner message={t('groupDetail.banners.draft')} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SchedulePreview } from '@/api/generated/types.gen';
-import { Card, KeyValueRow, Skeleton } from '@/components/ui';
+import { Card, KeyValueRow, KeyValueSkeleton } from '@/components/ui';
 import { formatDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
@@ -24,11 +24,5 @@ export function ScheduleSummary({ potAmount, schedule }: SchedulePreview): React
 }
 
 export function ScheduleSummarySkeleton(): ReactElement {
-  return (
-    <Card>
-      {Array.from({ length: 4 }, (_, index) => (
-        <Skeleton key={index} height={22} />
-      ))}
-    </Card>
-  );
+  return <KeyValueSkeleton rowCount={4} />;
 }

@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Group, NewGroup } from '@/api/generated/types.gen';
-import { Banner, Card, KeyValueRow, QueryView, SectionHeader, Stack, Text } from '@/components/ui';
+import {
+  Banner,
+  Card,
+  KeyValueRow,
+  QueryPlaceholder,
+  SectionHeader,
+  Stack,
+  Text,
+} from '@/components/ui';
 import type { GroupForm } from '@/hooks/groupManage/useGroupForm';
 import type { GroupFormStep } from '@/utils/groupForm';
 import { formatMoney } from '@/utils/money';
@@ -42,6 +50,8 @@ export function SummaryStep({ form, terms, group }: SummaryStepProps): ReactElem
     );
   }
 
+  const preview = form.preview.data;
+
   return (
     <Stack>
       {listNotices(group, terms).map((notice) => (
@@ -80,15 +90,15 @@ export function SummaryStep({ form, terms, group }: SummaryStepProps): ReactElem
           t('groups.card.nextDraw', { time: terms.drawTime }),
         ),
       )}
-      <QueryView isInline query={form.preview} skeleton={<ScheduleSummarySkeleton />}>
-        {(preview) => (
-          <>
-            <ScheduleSummary {...preview} />
-            <SectionHeader title={t('groupForm.summary.schedule')} isMinor />
-            <ScheduleGrid schedule={preview.schedule} />
-          </>
-        )}
-      </QueryView>
+      {preview ? (
+        <>
+          <ScheduleSummary {...preview} />
+          <SectionHeader title={t('groupForm.summary.schedule')} isMinor />
+          <ScheduleGrid schedule={preview.schedule} />
+        </>
+      ) : (
+        <QueryPlaceholder query={form.preview} skeleton={<ScheduleSummarySkeleton />} />
+      )}
     </Stack>
   );
 }

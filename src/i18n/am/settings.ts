@@ -46,7 +46,7 @@ export const settings: Translation<typeof english> = {
       groups: { title: 'እቁቦች', message: 'እቁቦችዎ፣ ድርሻዎችዎ እና መዋጮዎችዎ።' },
       money: { title: 'ገንዘብ', message: 'ክፍያዎችዎ እና የወሰዱት እቁብ።' },
     },
-    warning: 'ስልክ ቁጥርዎንና የገንዘብ መዝገብዎን ይዟል። ለሚያምኑት ሰው ብቻ ያጋሩ።',
+    warning: 'ፋይሉ ስልክ ቁጥርዎንና የገንዘብ መዝገብዎን ይዟል። ለሚያምኑት ሰው ብቻ ያጋሩ።',
     share: 'ፋይሉን ያጋሩ',
     save: 'በዚህ ስልክ ያስቀምጡ',
     saved: 'መረጃዎ ተቀምጧል።',

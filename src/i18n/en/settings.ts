@@ -44,7 +44,7 @@ export const settings = {
       groups: { title: 'Groups', message: 'Your groups, shares and dues.' },
       money: { title: 'Money', message: 'Your payments and payouts.' },
     },
-    warning: 'It holds your number and money records. Share it only with people you trust.',
+    warning: 'The file holds your number and money records. Share it only with people you trust.',
     share: 'Share the file',
     save: 'Save to this phone',
     saved: 'Your data is saved.',

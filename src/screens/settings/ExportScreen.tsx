@@ -67,6 +67,7 @@ export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactEl
     >
       <OfflineNotice />
       <ScrollBody>
+        <Banner icon="lock-closed" message={t('settings.export.warning')} />
         <Text color="muted">{t('settings.export.message')}</Text>
         <Card>
           {CONTENTS.map(({ key, icon, tone }) => (
@@ -79,7 +80,6 @@ export function ExportScreen({ navigation }: RootScreenProps<'Export'>): ReactEl
             />
           ))}
         </Card>
-        <Banner icon="lock-closed" message={t('settings.export.warning')} />
       </ScrollBody>
     </Screen>
   );
