@@ -67,10 +67,12 @@ test('loading and failure', async ({ page, server, openApp, capture }) => {
 
 for (const [name, bodies] of Object.entries(SAMPLE_BODIES)) {
   test(`items about ${name}`, async ({ page, server, openApp, capture }) => {
+    const member = await createMember(server);
     const createdAt = (await server.getTime()).toISOString();
     const json: PageNotification = {
       items: bodies.map((body, index) => ({
         id: String(index),
+        userId: member.id,
         type: 'groupUpdate',
         body,
         createdAt,
@@ -79,7 +81,7 @@ for (const [name, bodies] of Object.entries(SAMPLE_BODIES)) {
       nextCursor: null,
     };
     await page.route('**/notifications', (route) => route.fulfill({ json }));
-    await openApp({ member: await createMember(server) });
+    await openApp({ member });
     await page.evaluate(() => localStorage.setItem('notificationPermission', 'granted'));
     await page.reload();
     await page.getByRole('button', BELL).click();
