@@ -4,7 +4,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
 /** Android cannot read an AsyncStorage row above 2 MB. */
-export const MAXIMUM_CACHE_BYTES = 1_800_000;
+const MAXIMUM_CACHE_BYTES = 1_800_000;
 
 function measureBytes(query: PersistedQuery): number {
   return new TextEncoder().encode(JSON.stringify(query)).length;

@@ -40,7 +40,7 @@ export function addDays(date: string, dayCount: number): string {
 }
 
 /** Counts calendar days from `start` to `end`; negative when `end` is earlier. */
-export function countDaysBetween(start: DateInput, end: DateInput): number {
+function countDaysBetween(start: DateInput, end: DateInput): number {
   return (Date.parse(toCalendarDate(end)) - Date.parse(toCalendarDate(start))) / MS_PER_DAY;
 }
 

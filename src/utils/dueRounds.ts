@@ -1,7 +1,7 @@
 import type { Due } from '@/api/generated/types.gen';
 
 /** The server refuses a payment for more dues than this. */
-export const MAX_PAYMENT_DUE_COUNT = 2000;
+const MAX_PAYMENT_DUE_COUNT = 2000;
 
 export type DueTiming = 'overdue' | 'today' | 'upcoming';
 

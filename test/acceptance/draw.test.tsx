@@ -186,6 +186,18 @@ it.each<[string, (round: RoundDetail) => Partial<RoundDetail>, RegExp]>([
   expect(screen.queryByText('Checked on your phone')).toBeNull();
 });
 
+it('does not congratulate the winner of a draw that fails verification', async () => {
+  const { members, round } = await createDraw();
+  await server.setClock(round.drawAt);
+  const { winner } = await fetchOutcome(members, round);
+  tamperWithRound(() => ({ seed: 'x'.repeat(32) }));
+
+  await openLink(winner, `draws/${round.id}`);
+
+  expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+  expect(screen.queryByText(/You won!|Congratulations/)).toBeNull();
+});
+
 it('saves the seals of a group that the member has not opened', async () => {
   const { members, round } = await createDraw();
 

@@ -89,7 +89,8 @@ test('mismatch', async ({ page, server, openApp, capture }) => {
     await route.fulfill({ response, json: list });
   });
   await server.setClock(round.drawAt);
-  await openApp({ member: members[1], path: `/draws/${round.id}` });
+  const { winner } = await fetchOutcome(members, round);
+  await openApp({ member: winner, path: `/draws/${round.id}` });
   await waitForResult(page);
   await capture('mismatch');
   await page.goto(`/groups/${round.groupId}`);

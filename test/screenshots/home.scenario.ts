@@ -75,6 +75,18 @@ test('a payout and a group that has not started', async ({ page, server, openApp
   await capture('won-end', { isScrolledToEnd: true });
 });
 
+test('a draw whose time has come', async ({ page, server, openApp, capture }) => {
+  await page.route(`${server.baseUrl}/dashboard`, async (route) => {
+    const response = await route.fetch();
+    const dashboard = await response.json();
+    dashboard.upcomingDraws[0].drawAt = dashboard.serverTime;
+    await route.fulfill({ response, json: dashboard });
+  });
+  await openApp({ member: await createMemberWithDues(server) });
+  await page.getByText('Watch').scrollIntoViewIfNeeded();
+  await capture('draw-due');
+});
+
 test('finished groups', async ({ page, server, openApp, capture }) => {
   const member = await createMember(server);
   await createWonPayout(server, member, { paidAmount: 200_000, roundNumber: 2 });

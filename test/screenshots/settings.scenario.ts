@@ -1,6 +1,11 @@
+import {
+  createConfirmedPayment,
+  createMemberWithDues,
+  createPendingPayment,
+} from '../support/dues';
 import { createOpenGroup, createStartedGroup } from '../support/groups';
 import { createMember, createSession } from '../support/members';
-import { clickButton, holdRequests } from '../support/pageActions';
+import { clickButton, clickTab, failRequests, holdRequests } from '../support/pageActions';
 import { createWonPayout } from '../support/payouts';
 import { expect, test } from '../support/screenshots';
 
@@ -59,10 +64,10 @@ test('sessions', async ({ page, server, openApp, capture }) => {
   await createSession(server, member.phone, 'TECNO Spark 20 Pro Plus');
   await openApp({ member });
   await page.getByRole('tab', { name: 'Settings' }).click();
-  const failRequests = await holdRequests(page, '**/sessions?*');
+  const failHeldRequests = await holdRequests(page, '**/sessions?*');
   await page.getByRole('button', { name: 'Active sessions' }).click();
   await capture('sessions-loading');
-  failRequests();
+  failHeldRequests();
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await capture('sessions-error');
 
@@ -112,6 +117,27 @@ test('deletion blocked by payouts', async ({ page, server, openApp, capture }) =
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await page.getByText('still on its way to you').first().waitFor();
   await capture('deletion-blocked-payout');
+});
+
+test('deletion blocked by a refund', async ({ page, server, openApp, capture }) => {
+  const member = await createMemberWithDues(server);
+  const latePayment = await createPendingPayment(member, { isDueNow: true });
+  await createConfirmedPayment(server, member, { isDueNow: true });
+  await server.confirmPayment(latePayment.providerRef);
+  await openApp({ member });
+  await clickTab(page, 'Settings');
+  await clickButton(page, 'Delete my account');
+  await page.getByRole('button', { name: /^Refund/ }).waitFor();
+  await capture('deletion-blocked-refund', { isScrolledToEnd: true });
+});
+
+test('a setting that cannot be saved', async ({ page, server, openApp, capture }) => {
+  await openApp({ member: await createMember(server) });
+  await clickTab(page, 'Settings');
+  await failRequests(page, `${server.baseUrl}/me`);
+  await page.getByRole('switch', { name: 'Show my number' }).click();
+  await page.getByText(/went wrong/).waitFor();
+  await capture('settings-save-error');
 });
 
 test('lock', async ({ page, server, openApp, capture }) => {

@@ -1,4 +1,6 @@
-import { createPhone } from '../support/members';
+import { listSessions, revokeSession } from '@/api/generated/sdk.gen';
+
+import { createMember, createPhone } from '../support/members';
 import { expect, test } from '../support/screenshots';
 
 test('first sign-in', async ({ page, server, openApp, capture }) => {
@@ -48,4 +50,16 @@ test('offline', async ({ page, context, openApp, capture }) => {
   await page.getByRole('button', { name: 'Send my code' }).click();
   await page.getByRole('alert').waitFor();
   await capture('welcome-offline');
+});
+
+test('revoked session', async ({ page, server, openApp, capture }) => {
+  const member = await createMember(server);
+  await openApp({ member });
+  await page.getByRole('tab', { name: 'Home' }).waitFor();
+  const { client } = member;
+  const { data: sessions } = await listSessions({ client });
+  const appSession = sessions.items.find((session) => !session.isCurrent)!;
+  await revokeSession({ client, path: { id: appSession.id } });
+  await page.getByText('You have been signed out').waitFor();
+  await capture('welcome-signed-out');
 });

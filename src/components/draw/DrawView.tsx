@@ -37,17 +37,17 @@ export function DrawView({ round, query, onBack }: DrawViewProps): ReactElement 
   const [isCheckSheetVisible, setIsCheckSheetVisible] = useState(false);
 
   const winner = findWinner(round, round.shares);
-  const isOwnWin = winner?.userId === userId;
   const hasMismatch = round.verification.mismatches.length > 0;
+  // A result that fails verification is shown to its winner as it is to everyone else.
+  const isOwnWin = winner?.userId === userId && !hasMismatch;
   const drawPhase = useDrawPhase(round.status === 'drawn', winner !== undefined);
   const { phase, isWatched, replaySpin } = drawPhase;
   const isRevealed = phase === 'revealed';
-  const isCelebrated =
-    isOwnWin && !hasMismatch && (isWatched || round.payout?.status !== 'confirmed');
+  const isCelebrated = isOwnWin && (isWatched || round.payout?.status !== 'confirmed');
   const resultText = formatDrawResult(t, round, winner, hasMismatch);
 
   const isLiveResult = isRevealed && isWatched;
-  const spokenResult = isOwnWin && !hasMismatch ? `${t('draw.youWon')} ${resultText}` : resultText;
+  const spokenResult = isOwnWin ? `${t('draw.youWon')} ${resultText}` : resultText;
   useAnnouncement(isLiveResult ? spokenResult : null);
   useEffect(() => {
     if (!isLiveResult) return;

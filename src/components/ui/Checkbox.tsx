@@ -12,7 +12,7 @@ interface CheckboxProps {
 }
 
 /** The mark alone. The row that holds it is the touch target. */
-export function Checkbox({ isChecked, isRound = false }: CheckboxProps): ReactElement {
+function Checkbox({ isChecked, isRound = false }: CheckboxProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.box, isRound && styles.round, isChecked && styles.checked]}>
