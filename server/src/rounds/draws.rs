@@ -19,7 +19,7 @@ use crate::state::{AppState, WriteContext};
 
 const BATCH_SIZE: u32 = 1000;
 /// Bounds how many draws a payment can find ahead of it in the writer's queue.
-const MAX_QUEUED_DRAW_COUNT: usize = 48;
+const MAX_QUEUED_DRAW_COUNT: usize = 40;
 
 /// Draws every round whose `draw_at` has passed, oldest first. A round that fails is logged and
 /// left for the next run, and it holds back only the later rounds of its own group.
